@@ -1,0 +1,3 @@
+import type english from '../en/grid';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/metronome';
+
+export default {} satisfies typeof english;

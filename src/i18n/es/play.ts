@@ -1,0 +1,3 @@
+import type english from '../en/play';
+
+export default {} satisfies typeof english;

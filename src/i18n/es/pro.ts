@@ -1,0 +1,3 @@
+import type english from '../en/pro';
+
+export default {} satisfies typeof english;

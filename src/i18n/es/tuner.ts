@@ -1,0 +1,3 @@
+import type english from '../en/tuner';
+
+export default {} satisfies typeof english;

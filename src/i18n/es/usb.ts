@@ -1,0 +1,3 @@
+import type english from '../en/usb';
+
+export default {} satisfies typeof english;
