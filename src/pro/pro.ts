@@ -19,6 +19,8 @@ export type ProNotice =
 
 export interface ProState {
   isPro: boolean;
+  /** False while `isPro` rests on the cache alone. */
+  confirmedByStore: boolean;
   awaitingApproval: boolean;
   /** As the store formats it; null until the store answers. */
   price: string | null;
@@ -37,6 +39,7 @@ interface Needs {
 export function createPro({ billing, storage, notify }: Needs) {
   const state = createStore<ProState>(() => ({
     isPro: false,
+    confirmedByStore: false,
     awaitingApproval: false,
     price: null,
     storeUnreachable: false,
@@ -46,7 +49,7 @@ export function createPro({ billing, storage, notify }: Needs) {
   let latestQuestion = 0;
 
   function setPro(isPro: boolean, token = '') {
-    state.setState({ isPro, awaitingApproval: false });
+    state.setState({ isPro, confirmedByStore: true, awaitingApproval: false });
     entitlement.write(isPro, token).catch(() => notify('saveFailed'));
   }
 
