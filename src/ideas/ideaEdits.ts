@@ -1,0 +1,92 @@
+import { MAX_BPM, MIN_BPM, type TimeSig } from '../music/beats';
+import { modulo } from '../music/numbers';
+import { isMidiPitch } from '../music/pitches';
+import { isInScale, type Key } from '../music/scales';
+import { withNotes, type Edited } from './edit';
+import { durationOf, type Idea } from './idea';
+import { checkTitle } from './title';
+
+/** No scale has a gap wider than three semitones. A tie goes down. */
+const NEAREST_FIRST = [0, -1, 1, -2, 2];
+
+export function setTitle(idea: Idea, typed: string): Edited {
+  const checked = checkTitle(typed);
+  if ('title' in checked) return { ...idea, title: checked.title };
+  return checked.problem === 'empty' ? 'emptyTitle' : 'titleTooLong';
+}
+
+/** Moves the notes and the sung curve, and leaves the key's name alone. */
+export function transpose(idea: Idea, semitones: number): Edited {
+  const sungCurve: Idea['sungCurve'] = idea.sungCurve.map(stroke =>
+    stroke.map(([beat, pitch]) => [beat, pitch + semitones]),
+  );
+  const notes = idea.notes.map(note => ({
+    ...note,
+    pitch: note.pitch + semitones,
+  }));
+  return withNotes({ ...idea, sungCurve }, notes);
+}
+
+/** Names another key, and moves no notes. */
+export function setKey(idea: Idea, { keyRoot, scaleId }: Key): Idea {
+  return { ...idea, keyRoot, scaleId };
+}
+
+/** Takes the shorter way: C to A is down 3, not up 9. A tritone goes up. */
+export function transposeToKey(idea: Idea, key: Key): Edited {
+  const semitones = modulo(key.keyRoot - idea.keyRoot + 5, 12) - 5;
+  return transpose(setKey(idea, key), semitones);
+}
+
+function nearestInScale(pitch: number, key: Key): number {
+  const nearby = NEAREST_FIRST.map(semitones => pitch + semitones);
+  return (
+    nearby.find(near => isMidiPitch(near) && isInScale(near, key)) ?? pitch
+  );
+}
+
+export function countOutOfScale(idea: Idea): number {
+  return idea.notes.filter(note => !isInScale(note.pitch, idea)).length;
+}
+
+export function snapToScale(idea: Idea): Edited {
+  if (countOutOfScale(idea) === 0) return idea;
+  const notes = idea.notes.map(note => ({
+    ...note,
+    pitch: nearestInScale(note.pitch, idea),
+  }));
+  return withNotes(idea, notes);
+}
+
+function isBpm(bpm: number): boolean {
+  return bpm >= MIN_BPM && bpm <= MAX_BPM;
+}
+
+/** Changes the speed. */
+export function setBpm(idea: Idea, bpm: number): Edited {
+  return isBpm(bpm) ? { ...idea, bpm: Math.round(bpm) } : 'bpmOutOfRange';
+}
+
+/**
+ * Corrects a misheard tempo. The notes are rewritten so that they sound as
+ * before: quarters at 160 BPM become eighths at 80.
+ */
+export function recountTempo(idea: Idea, factor: 0.5 | 2): Edited {
+  const bpm = idea.bpm * factor;
+  if (!isBpm(bpm)) return 'bpmOutOfRange';
+
+  const sungCurve: Idea['sungCurve'] = idea.sungCurve.map(stroke =>
+    stroke.map(([beat, pitch]) => [beat * factor, pitch]),
+  );
+  const notes = idea.notes.map(note => ({
+    ...note,
+    startBeat: note.startBeat * factor,
+    lengthBeats: note.lengthBeats * factor,
+  }));
+  return withNotes({ ...idea, bpm: Math.round(bpm), sungCurve }, notes);
+}
+
+/** Moves the bar lines, not the notes. */
+export function setTimeSig(idea: Idea, timeSig: TimeSig): Idea {
+  return { ...idea, timeSig, durationBeats: durationOf(idea.notes, timeSig) };
+}
