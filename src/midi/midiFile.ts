@@ -34,6 +34,8 @@ const FILE_MODES: Partial<Record<ScaleId, number>> = {
   blues: MINOR,
 };
 
+const ASCII_SIGNS: Record<string, string> = { '’': "'", '♭': 'b', '♯': '#' };
+
 interface TrackEvent {
   tick: number;
   bytes: number[];
@@ -70,7 +72,9 @@ function metaEvent(type: number, data: number[], tick = 0): TrackEvent {
 
 /** A track name has no declared encoding, so only ASCII reads the same everywhere. */
 function nameEvents(title: string): TrackEvent[] {
-  const name = tidyText(withoutAccents(title).replace(/[^ -~]/g, ' '));
+  const name = tidyText(
+    withoutAccents(title).replace(/[^ -~]/g, sign => ASCII_SIGNS[sign] ?? ' '),
+  );
   return name ? [metaEvent(TRACK_NAME, asciiBytes(name))] : [];
 }
 
