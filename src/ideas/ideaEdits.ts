@@ -3,11 +3,18 @@ import { modulo } from '../music/numbers';
 import { isMidiPitch } from '../music/pitches';
 import { isInScale, type Key } from '../music/scales';
 import { withNotes, type Edited } from './edit';
-import { durationOf, type Idea } from './idea';
+import {
+  durationOf,
+  endBeat,
+  type CurveStroke,
+  type Idea,
+  type Note,
+  type NoteEvent,
+} from './idea';
 import { checkTitle } from './title';
 
-/** No scale has a gap wider than three semitones. A tie goes down. */
-const NEAREST_FIRST = [0, -1, 1, -2, 2];
+/** No scale has a gap wider than three semitones. */
+const NEAREST_FIRST = [1, -1, 2, -2];
 
 export function setTitle(idea: Idea, typed: string): Edited {
   const checked = checkTitle(typed);
@@ -17,7 +24,7 @@ export function setTitle(idea: Idea, typed: string): Edited {
 
 /** Moves the notes and the sung curve, and leaves the key's name alone. */
 export function transpose(idea: Idea, semitones: number): Edited {
-  const sungCurve: Idea['sungCurve'] = idea.sungCurve.map(stroke =>
+  const sungCurve: CurveStroke[] = idea.sungCurve.map(stroke =>
     stroke.map(([beat, pitch]) => [beat, pitch + semitones]),
   );
   const notes = idea.notes.map(note => ({
@@ -38,11 +45,23 @@ export function transposeToKey(idea: Idea, key: Key): Edited {
   return transpose(setKey(idea, key), semitones);
 }
 
-function nearestInScale(pitch: number, key: Key): number {
-  const nearby = NEAREST_FIRST.map(semitones => pitch + semitones);
+/** Judged in the middle of the note, where the voice has settled. */
+function wasSungSharp(note: Note, sungCurve: CurveStroke[]): boolean {
+  const middle = note.startBeat + note.lengthBeats / 2;
+  const stroke = sungCurve.find(points => (points.at(-1)?.[0] ?? 0) >= middle);
+  const point = stroke?.find(([beat]) => beat >= middle);
   return (
-    nearby.find(near => isMidiPitch(near) && isInScale(near, key)) ?? pitch
+    point !== undefined && point[0] < endBeat(note) && point[1] > note.pitch
   );
+}
+
+/** A stray note usually lies midway between two, and then the voice decides. */
+function snapped(note: NoteEvent, idea: Idea): NoteEvent {
+  if (isInScale(note.pitch, idea)) return note;
+  const direction = wasSungSharp(note, idea.sungCurve) ? 1 : -1;
+  const nearby = NEAREST_FIRST.map(step => note.pitch + step * direction);
+  const pitch = nearby.find(near => isMidiPitch(near) && isInScale(near, idea));
+  return { ...note, pitch: pitch ?? note.pitch };
 }
 
 export function countOutOfScale(idea: Idea): number {
@@ -51,10 +70,7 @@ export function countOutOfScale(idea: Idea): number {
 
 export function snapToScale(idea: Idea): Edited {
   if (countOutOfScale(idea) === 0) return idea;
-  const notes = idea.notes.map(note => ({
-    ...note,
-    pitch: nearestInScale(note.pitch, idea),
-  }));
+  const notes = idea.notes.map(note => snapped(note, idea));
   return withNotes(idea, notes);
 }
 
@@ -75,7 +91,7 @@ export function recountTempo(idea: Idea, factor: 0.5 | 2): Edited {
   const bpm = idea.bpm * factor;
   if (!isBpm(bpm)) return 'bpmOutOfRange';
 
-  const sungCurve: Idea['sungCurve'] = idea.sungCurve.map(stroke =>
+  const sungCurve: CurveStroke[] = idea.sungCurve.map(stroke =>
     stroke.map(([beat, pitch]) => [beat * factor, pitch]),
   );
   const notes = idea.notes.map(note => ({
