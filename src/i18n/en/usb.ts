@@ -1,1 +1,6 @@
-export default {};
+export default {
+  notice: {
+    unplugged: 'USB MIDI disconnected.',
+    sendFailed: 'A MIDI note could not be sent. Check the cable.',
+  },
+};

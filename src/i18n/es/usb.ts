@@ -1,3 +1,8 @@
 import type english from '../en/usb';
 
-export default {} satisfies typeof english;
+export default {
+  notice: {
+    unplugged: 'MIDI por USB desconectado.',
+    sendFailed: 'No se pudo enviar una nota MIDI. Revisa el cable.',
+  },
+} satisfies typeof english;

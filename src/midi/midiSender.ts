@@ -1,0 +1,99 @@
+import { createStore } from 'zustand/vanilla';
+import { range } from '../music/numbers';
+import type { Pro } from '../pro/pro';
+import type { MidiOut } from '../services/midiOut';
+import type { Settings } from '../settings/settings';
+import { MIDI_CHANNEL_COUNT } from '../settings/settings';
+import { createNoteLedger } from './noteLedger';
+
+const ALL_NOTES_OFF_CONTROLLER = 123;
+
+export type UsbNotice = 'unplugged' | 'sendFailed';
+export type MidiSender = ReturnType<typeof createMidiSender>;
+
+interface Needs {
+  midiOut: MidiOut;
+  pro: Pro;
+  settings: Settings;
+  notify: (notice: UsbNotice) => void;
+}
+
+const nothingToRelease = () => {};
+
+/** The one way to `MidiOut`. It asks Pro and follows the connection. */
+export function createMidiSender({ midiOut, pro, settings, notify }: Needs) {
+  const ledger = createNoteLedger(midiOut);
+  const connection = () => ({
+    usbState: midiOut.state(),
+    reason: midiOut.reason(),
+  });
+  const state = createStore(connection);
+  const isConnected = () => state.getState().usbState === 'connected';
+  let allowed = false;
+
+  function start(pitch: number, velocity: number, startMs?: number) {
+    if (!allowed) return nothingToRelease;
+    const { midiChannel } = settings.state.getState();
+    return ledger.start(midiChannel, pitch, velocity, startMs);
+  }
+
+  function silenceChannel(channel: number) {
+    midiOut.controlChange(channel, ALL_NOTES_OFF_CONTROLLER, 0);
+  }
+
+  function followConnection() {
+    const wasConnected = isConnected();
+    state.setState(connection());
+    if (!allowed || isConnected() === wasConnected) return;
+    if (isConnected()) ledger.reset().forEach(silenceChannel);
+    else notify(midiOut.state() === 'error' ? 'sendFailed' : 'unplugged');
+  }
+
+  function followPro() {
+    if (pro.allows('usbMidi') === allowed) return;
+    allowed = !allowed;
+    if (!allowed) ledger.releaseAll();
+    midiOut.setEnabled(allowed);
+  }
+
+  midiOut.onState(followConnection);
+  pro.state.subscribe(followPro);
+  followPro();
+
+  return {
+    state,
+    retry: () => midiOut.retry(),
+    /** Ends what `schedule` began, and leaves the fingers' notes alone. */
+    stopScheduled: ledger.stopScheduled,
+    releaseAll: ledger.releaseAll,
+
+    /**
+     * Strikes a note now. The result releases exactly what was sent. A pitch
+     * held twice is struck again, and ends with its last holder.
+     */
+    hold(pitch: number, velocity: number): () => void {
+      const release = start(pitch, velocity);
+      return () => release();
+    },
+
+    /** Like `hold`, ahead of time, on the system clock. */
+    schedule(
+      pitch: number,
+      velocity: number,
+      startMs: number,
+    ): (endMs: number) => void {
+      return start(pitch, velocity, startMs);
+    },
+
+    mutesPhone(): boolean {
+      return isConnected() && settings.state.getState().muteWhileConnected;
+    },
+
+    /** Not every receiver obeys the controller, so note-offs go first. */
+    allNotesOff(): void {
+      if (!allowed) return;
+      ledger.reset();
+      range(1, MIDI_CHANNEL_COUNT).forEach(silenceChannel);
+    },
+  };
+}
