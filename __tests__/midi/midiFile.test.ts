@@ -42,7 +42,7 @@ describe('a .mid file’s notes', () => {
   });
 
   it('are merged when two of one pitch start together', () => {
-    const { notes } = exported([1, 2].map(length => [60, 0, length]));
+    const { notes } = exported([2, 1].map(length => [60, 0, length]));
     expect(notes).toMatchObject([{ startTick: 0, endTick: 960 }]);
   });
 

@@ -4,7 +4,12 @@ import { MAX_BPM, MIN_BPM, TIME_SIGS } from '../music/beats';
 import { isMidiPitch, MAX_VELOCITY, MIN_VELOCITY } from '../music/pitches';
 import { SCALE_IDS } from '../music/scales';
 import { SOUND_IDS } from '../music/sounds';
-import { MIN_NOTE_BEATS, type CurveStroke, type Idea } from './idea';
+import {
+  MIN_NOTE_BEATS,
+  type CurveStroke,
+  type Idea,
+  type NoteEvent,
+} from './idea';
 
 type NoteRow = [
   id: string,
@@ -16,9 +21,8 @@ type NoteRow = [
 
 // A Library holds notes and curve points by the hundred thousand. Without a
 // JIT, a schema for each one makes loading several times slower than these do.
-function isNoteRow(row: unknown): boolean {
-  if (!Array.isArray(row)) return false;
-  const [id, pitch, startBeat, lengthBeats, velocity] = row as NoteRow;
+function isPlayable(note: NoteEvent): boolean {
+  const { id, pitch, startBeat, lengthBeats, velocity } = note;
   return (
     typeof id === 'string' &&
     Number.isInteger(pitch) &&
@@ -60,7 +64,7 @@ const recordSchema = z.object({
     soundId: z.enum(SOUND_IDS),
     durationBeats: z.number().positive(),
     detectedConfidence: z.number(),
-    notes: listOf<NoteRow[]>(isNoteRow),
+    notes: listOf<NoteRow[]>(Array.isArray),
     sungCurve: z.array(listOf<CurveStroke>(isCurvePoint)),
   }),
 });
@@ -81,12 +85,15 @@ export function toRecord(idea: Idea): string {
 export function fromRecord(text: string): Idea | null {
   try {
     const { idea } = recordSchema.parse(JSON.parse(text));
-    const ideaId = idea.id;
-    const notes = idea.notes.map(row => {
-      const [id, pitch, startBeat, lengthBeats, velocity] = row;
-      return { id, ideaId, pitch, startBeat, lengthBeats, velocity };
-    });
-    return { ...idea, notes };
+    const notes = idea.notes.map(row => ({
+      id: row[0],
+      ideaId: idea.id,
+      pitch: row[1],
+      startBeat: row[2],
+      lengthBeats: row[3],
+      velocity: row[4],
+    }));
+    return notes.every(isPlayable) ? { ...idea, notes } : null;
   } catch {
     return null;
   }
