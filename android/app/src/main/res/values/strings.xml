@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Zunzun</string>
+  <string name="app_name">Zunzun</string>
 </resources>

@@ -1,0 +1,5 @@
+<devices>
+  <device name="Zunzun" manufacturer="Zunzun" product="Zunzun">
+    <output-port name="Zunzun" />
+  </device>
+</devices>
