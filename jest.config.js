@@ -26,6 +26,7 @@ module.exports = {
         'react-native-gesture-handler/jestSetup.js',
         '@shopify/react-native-skia/jestSetup.js',
       ],
+      fakeTimers: { enableGlobally: true },
       setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
       transform: {
         '\\.(js|mjs|ts|tsx)$': 'babel-jest',
