@@ -4,7 +4,7 @@ import type { AudioContext } from 'react-native-audio-api';
 export const CLEAN_LEVEL = 0.9;
 
 /** The voices' combined level is held to this. Their peaks reach about twice it. */
-const LOUDEST_MIX = 0.43;
+const LOUDEST_MIX = 0.39;
 const LEVEL_CHANGE_SECONDS = 0.002;
 
 /** A wave shaper reads only −1 to 1, so the mix is shrunk by this on its way in. */

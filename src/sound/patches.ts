@@ -46,16 +46,16 @@ const piano: Patch = {
     // The long, mellow aftersound.
     {
       harmonics: [1, 0.6, 0.22, 0.16, 0.09, 0.05, 0.02],
-      level: 0.12,
-      velocityPower: 1,
+      level: 0.13,
+      velocityPower: 0.9,
       attackSeconds: 0.005,
       decaySeconds: 2.4,
     },
     // The prompt sound. A hammer an eighth along the string mutes harmonic 8.
     {
       harmonics: [1, 0.85, 0.5, 0.42, 0.3, 0.24, 0.12, 0.02, 0.08, 0.07, 0.05],
-      level: 0.22,
-      velocityPower: 1.6,
+      level: 0.18,
+      velocityPower: 1.9,
       attackSeconds: 0.004,
       decaySeconds: 0.4,
     },
@@ -63,10 +63,10 @@ const piano: Patch = {
     {
       harmonics: [0, 0, 0, 0.5, 0.9, 1, 0.7, 0.2, 0.6, 0.6, 0.45, 0.3, 0.2],
       detuneCents: 14,
-      level: 0.09,
-      velocityPower: 2.8,
+      level: 0.12,
+      velocityPower: 2.6,
       attackSeconds: 0.003,
-      decaySeconds: 0.11,
+      decaySeconds: 0.14,
     },
   ],
 };

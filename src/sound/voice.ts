@@ -29,6 +29,12 @@ interface Wiring {
   output: AudioNode;
 }
 
+interface Fade {
+  fromSeconds: number;
+  level: number;
+  timeConstant: number;
+}
+
 /** One sounding note: for each layer, oscillator → envelope → shared damper. */
 export function startVoice(
   { context, waveOf, output }: Wiring,
@@ -58,7 +64,8 @@ export function startVoice(
   const startSeconds = Math.max(atSeconds, context.currentTime);
   const lengths = layers.map(({ envelope }) => envelope.lengthSeconds);
   let endSeconds = startSeconds + Math.max(0, ...lengths);
-  const fades: { fromSeconds: number; timeConstant: number }[] = [];
+  // Newest first: a note that is being released can still be cut short.
+  const fades: Fade[] = [];
 
   for (const { amplifier, envelope } of layers) {
     const peakSeconds = startSeconds + envelope.attackSeconds;
@@ -82,14 +89,24 @@ export function startVoice(
     }
   }
 
+  function damperLevelAt(seconds: number): number {
+    const fade = fades.find(({ fromSeconds }) => fromSeconds <= seconds);
+    if (!fade) return 1;
+    return (
+      fade.level * leftAfter(seconds - fade.fromSeconds, fade.timeConstant)
+    );
+  }
+
   function fadeOut(fromSeconds: number, timeConstant: number) {
     const silentSeconds = fromSeconds + FADE_TIME_CONSTANTS * timeConstant;
     if (silentSeconds >= endSeconds) return;
+    const level = damperLevelAt(fromSeconds);
     // On the phone, a later fade left in the queue would restart at full level.
     damper.gain
       .cancelScheduledValues(fromSeconds)
+      .setValueAtTime(level, fromSeconds)
       .setTargetAtTime(0, fromSeconds, timeConstant);
-    fades.push({ fromSeconds, timeConstant });
+    fades.unshift({ fromSeconds, level, timeConstant });
     endBy(silentSeconds);
   }
 
@@ -110,10 +127,7 @@ export function startVoice(
       for (const { envelope } of layers) {
         peak += peakAfter(envelope, seconds - startSeconds);
       }
-      for (const { fromSeconds, timeConstant } of fades) {
-        peak *= leftAfter(seconds - fromSeconds, timeConstant);
-      }
-      return peak;
+      return peak * damperLevelAt(seconds);
     },
 
     release(seconds = 0): void {
