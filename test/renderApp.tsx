@@ -52,4 +52,5 @@ export async function humTake(
   await tap(/^(Record|Grabar)$/);
   await act(() => microphone.hear(hum(evenNotes(pitches, noteSeconds))));
   await tap(/^(Finish recording|Terminar la grabación)$/);
+  await wait(500);
 }

@@ -34,7 +34,7 @@ async function recording(values = {}) {
 }
 
 describe('a take', () => {
-  it('starts one recorder on a double tap', async () => {
+  it('runs one recorder when it is started twice', async () => {
     const { recorder } = newRecorder();
 
     await Promise.all([recorder.start(), recorder.start()]);

@@ -66,6 +66,30 @@ describe('permission', () => {
   });
 });
 
+describe('a double tap', () => {
+  it('on Record does not leave it recording', async () => {
+    const { microphone } = await renderApp();
+    microphone.requestPermission = () =>
+      new Promise(resolve => setTimeout(resolve, 200, true));
+
+    await tap('Record');
+    await tap('Record');
+    await wait(1000);
+
+    expect(microphone.isRecording()).toBe(false);
+  });
+
+  it('on Stop does not begin another take', async () => {
+    const { microphone } = await renderApp();
+    await tap('Record');
+
+    await tap('Finish recording');
+    await tap('Record');
+
+    expect(microphone.isRecording()).toBe(false);
+  });
+});
+
 describe('while recording', () => {
   async function humming() {
     const services = await renderApp();

@@ -10,6 +10,9 @@ import { createTake } from './take';
 
 export const MAX_TAKE_SECONDS = 60;
 
+/** The second half of a double tap on Stop must not begin another take. */
+const DOUBLE_TAP_MS = 400;
+
 export type RecorderNotice = 'timeLimit' | 'cutShort';
 export type Recorder = ReturnType<typeof createRecorder>;
 
@@ -49,6 +52,7 @@ export function createRecorder({
     elapsedSeconds: 0,
     newReadings: [],
   }));
+  let stoppedAt = -Infinity;
   let current: ReturnType<typeof beginTake> | null = null;
 
   // Starting the recorder restarts iOS's audio engine, so the count-in waits for the first samples.
@@ -81,6 +85,7 @@ export function createRecorder({
     const { status } = state.getState();
     if (status === 'idle' || status === 'stopping') return;
 
+    stoppedAt = Date.now();
     state.setState({ status: 'stopping' });
     await microphone.close(listener);
     const finished = current;
@@ -105,7 +110,8 @@ export function createRecorder({
     heard,
 
     async start(): Promise<void> {
-      if (state.getState().status !== 'idle') return;
+      const justStopped = Math.abs(Date.now() - stoppedAt) < DOUBLE_TAP_MS;
+      if (state.getState().status !== 'idle' || justStopped) return;
       heard.setState(heard.getInitialState());
       state.setState({ status: 'starting', problem: null });
       if (settings.state.getState().countIn) player.wake();

@@ -1,8 +1,10 @@
 import {
   Canvas,
   Circle,
+  Fill,
   Group,
   Line,
+  LinearGradient,
   Path,
   Skia,
   Text,
@@ -39,6 +41,7 @@ export default memo(function PitchTrace({
   const palette = usePalette();
   const font = useCanvasFont(11);
   const { pitchName } = useMusicNames();
+  const clearCard = `${palette.card}00`;
   const rowHeight = height / SEMITONES_SHOWN;
   const headX = width - HEAD_MARGIN;
   const secondWidth = (headX - LABEL_WIDTH) / TRACE_SECONDS;
@@ -126,6 +129,15 @@ export default memo(function PitchTrace({
           </Group>
         </Group>
       </Group>
+      {/* Rows fade into the card at the top and bottom. */}
+      <Fill>
+        <LinearGradient
+          start={{ x: 0, y: 0 }}
+          end={{ x: 0, y: height }}
+          colors={[palette.card, clearCard, clearCard, palette.card]}
+          positions={[0.01, 0.07, 0.93, 0.99]}
+        />
+      </Fill>
     </Canvas>
   );
 });

@@ -17,6 +17,11 @@ export default function RecordControls({ recording }: { recording: boolean }) {
     Math.floor(heard.elapsedSeconds),
   );
 
+  function startOrStop() {
+    if (recorder.state.getState().status === 'idle') void recorder.start();
+    else void recorder.stop();
+  }
+
   return (
     <View style={styles.controls}>
       {recording && (
@@ -30,7 +35,7 @@ export default function RecordControls({ recording }: { recording: boolean }) {
       <RecordButton
         recording={recording}
         progress={Math.max(0, seconds) / MAX_TAKE_SECONDS}
-        onPress={() => void (recording ? recorder.stop() : recorder.start())}
+        onPress={startOrStop}
       />
       <View style={styles.footnote}>
         {recording ? (
