@@ -68,8 +68,15 @@ export default defineConfig(
         tsconfigRootDir: import.meta.dirname,
       },
     },
-    // Features are closures and never use `this`, so their methods travel safely.
-    rules: { '@typescript-eslint/unbound-method': 'off' },
+    rules: {
+      // Features are closures and never use `this`, so their methods travel safely.
+      '@typescript-eslint/unbound-method': 'off',
+      // React Navigation learns our routes from such an interface.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
   },
   layer(['App.tsx', 'src/{navigation,phone}/**'], []),
   layer(['src/screens/**'], ['navigation']),
