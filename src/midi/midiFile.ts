@@ -84,7 +84,8 @@ function addMetadata(track: TrackWriter, idea: Idea) {
 
 function edgesInOrder(notes: Note[]): NoteEdge[] {
   const edges: NoteEdge[] = [];
-  const lastByPitch = new Map<number, { on: NoteEdge; off: NoteEdge }>();
+  const lastStartByPitch: number[] = [];
+  const lastOffByPitch: (NoteEdge | undefined)[] = [];
 
   notes.forEach(note => {
     const { pitch, velocity } = note;
@@ -101,11 +102,12 @@ function edgesInOrder(notes: Note[]): NoteEdge[] {
       velocity: RELEASE_VELOCITY,
     };
     // DAWs pair overlapping notes of one pitch in different ways.
-    const earlier = lastByPitch.get(pitch);
-    if (earlier?.on.tick === on.tick) return;
-    if (earlier && earlier.off.tick > on.tick) earlier.off.tick = on.tick;
+    if (lastStartByPitch[pitch] === on.tick) return;
+    const earlierOff = lastOffByPitch[pitch];
+    if (earlierOff && earlierOff.tick > on.tick) earlierOff.tick = on.tick;
 
-    lastByPitch.set(pitch, { on, off });
+    lastStartByPitch[pitch] = on.tick;
+    lastOffByPitch[pitch] = off;
     edges.push(on, off);
   });
   // At one tick the note-offs, whose status is lower, go first.
