@@ -30,9 +30,11 @@ export function createMidiSender({ midiOut, pro, settings, notify }: Needs) {
   const state = createStore(connection);
   const isConnected = () => state.getState().usbState === 'connected';
   let allowed = false;
+  let failureReported = false;
 
   function start(pitch: number, velocity: number, startMs?: number) {
     if (!allowed) return nothingToRelease;
+    failureReported = false;
     const { midiChannel } = settings.state.getState();
     return ledger.start(midiChannel, pitch, velocity, startMs);
   }
@@ -41,12 +43,19 @@ export function createMidiSender({ midiOut, pro, settings, notify }: Needs) {
     midiOut.controlChange(channel, ALL_NOTES_OFF_CONTROLLER, 0);
   }
 
+  /** A port that reopens and fails again by itself is reported only once. */
+  function reportFailure() {
+    if (!failureReported) notify('sendFailed');
+    failureReported = true;
+  }
+
   function followConnection() {
     const wasConnected = isConnected();
     state.setState(connection());
     if (!allowed || isConnected() === wasConnected) return;
     if (isConnected()) ledger.reset().forEach(silenceChannel);
-    else notify(midiOut.state() === 'error' ? 'sendFailed' : 'unplugged');
+    else if (midiOut.state() === 'absent') notify('unplugged');
+    else reportFailure();
   }
 
   function followPro() {
@@ -74,6 +83,12 @@ export function createMidiSender({ midiOut, pro, settings, notify }: Needs) {
     hold(pitch: number, velocity: number): () => void {
       const release = start(pitch, velocity);
       return () => release();
+    },
+
+    /** Strikes a note now and releases it by itself. */
+    tap(pitch: number, velocity: number, lengthMs: number): void {
+      const release = start(pitch, velocity);
+      setTimeout(() => release(), lengthMs);
     },
 
     /** Like `hold`, ahead of time, on the system clock. */

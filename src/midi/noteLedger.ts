@@ -22,9 +22,14 @@ interface Entry {
   heldUntilMs: number;
   /** When its last delayed message falls due. */
   lastDueMs: number;
+  /** When its latest delayed note-ons fall due, in order. */
+  startsDueMs: number[];
 }
 
-/** Knows who holds each note, so that every note-on gets its note-off. */
+/**
+ * Knows who holds each note, so that every note-on gets its note-off. A note is
+ * never struck twice without an off between: some receivers would keep a voice.
+ */
 export function createNoteLedger(midiOut: MidiOut) {
   const entries = new Map<number, Entry>();
 
@@ -36,6 +41,7 @@ export function createNoteLedger(midiOut: MidiOut) {
       holders: new Set(),
       heldUntilMs: -Infinity,
       lastDueMs: -Infinity,
+      startsDueMs: [],
     };
     entries.set(id, entry);
     return entry;
@@ -63,6 +69,22 @@ export function createNoteLedger(midiOut: MidiOut) {
     );
   }
 
+  function sendOn(entry: Entry, velocity: number, startMs?: number) {
+    const { channel, pitch } = entry;
+    const nowMs = systemNowMs();
+    entry.startsDueMs = entry.startsDueMs.filter(dueMs => dueMs > nowMs);
+    sendInOrder(entry, startMs, delayMs =>
+      midiOut.noteOn(channel, pitch, velocity, delayMs),
+    );
+    if (startMs !== undefined) {
+      entry.startsDueMs.push(entry.lastDueMs);
+    } else if (entry.startsDueMs.length > 0) {
+      // A finger has gone ahead of a queued note-on, and must make way for it.
+      const waitMs = entry.startsDueMs[0] - ORDER_GAP_MS - systemNowMs();
+      midiOut.noteOff(channel, pitch, Math.max(0, waitMs));
+    }
+  }
+
   function release(entry: Entry, holder: Holder, endMs = -Infinity) {
     if (!entry.holders.delete(holder)) return;
     entry.heldUntilMs = Math.max(entry.heldUntilMs, endMs);
@@ -83,6 +105,7 @@ export function createNoteLedger(midiOut: MidiOut) {
       scheduled.forEach(holder => entry.holders.delete(holder));
       entry.heldUntilMs = -Infinity;
       entry.lastDueMs = -Infinity;
+      entry.startsDueMs = [];
       if (maySound && entry.holders.size === 0) sendOff(entry);
     }
   }
@@ -99,12 +122,10 @@ export function createNoteLedger(midiOut: MidiOut) {
     start(channel: number, pitch: number, velocity: number, startMs?: number) {
       const entry = entryFor(channel, pitch);
       const holder = { scheduled: startMs !== undefined };
-      // Some receivers stack a voice for each note-on and would keep one.
-      if (entry.holders.size > 0) sendOff(entry, startMs);
+      const jumpsQueue = !holder.scheduled && entry.lastDueMs > systemNowMs();
+      if (entry.holders.size > 0 || jumpsQueue) sendOff(entry, startMs);
       entry.holders.add(holder);
-      sendInOrder(entry, startMs, delayMs =>
-        midiOut.noteOn(channel, pitch, velocity, delayMs),
-      );
+      sendOn(entry, velocity, startMs);
       return (endMs?: number) => release(entry, holder, endMs);
     },
 
@@ -116,15 +137,13 @@ export function createNoteLedger(midiOut: MidiOut) {
     },
 
     /**
-     * Ends every note played since the last reset, held or not, in case a
-     * note-off was lost on the way. Gives the channels they were on.
+     * Ends every note ever played, held or not, in case a note-off was lost on
+     * the way. Gives the channels they were on.
      */
     reset(): Set<number> {
-      const played = [...entries.values()];
-      entries.clear();
-      midiOut.dropScheduled();
-      played.forEach(end);
-      return new Set(played.map(entry => entry.channel));
+      stopScheduled();
+      entries.forEach(end);
+      return new Set([...entries.values()].map(entry => entry.channel));
     },
   };
 }

@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Idea } from '../ideas/idea';
 import type { MidiSender } from '../midi/midiSender';
-import { systemNowMs } from '../midi/systemClock';
 import { METRES } from '../music/beats';
 import { midiToHz } from '../music/pitches';
 import type { SoundId } from '../music/sounds';
@@ -108,9 +107,7 @@ export function createPlayback({ player, midi, settings }: Needs) {
 
     /** Sounds one short note, as when it is selected on the grid. */
     audition(pitch: number, soundId: SoundId, velocity: number): void {
-      const nowMs = systemNowMs();
-      const endMidi = midi.schedule(pitch, velocity, nowMs);
-      endMidi(nowMs + AUDITION_SECONDS * 1000);
+      midi.tap(pitch, velocity, AUDITION_SECONDS * 1000);
       if (midi.mutesPhone()) return;
       player.wake();
       const hz = midiToHz(pitch, settings.state.getState().a4Hz);
