@@ -1,10 +1,10 @@
 import {
-  framedOn,
   keptInBounds,
   revealing,
   scrolledBy,
   zoomedBy,
 } from '../../../src/components/grid/roll/framing';
+import { framedOn } from '../../../src/components/grid/roll/opening';
 import {
   beatToX,
   cellAt,

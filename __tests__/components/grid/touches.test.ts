@@ -1,4 +1,4 @@
-import { framedOn } from '../../../src/components/grid/roll/framing';
+import { framedOn } from '../../../src/components/grid/roll/opening';
 import {
   draggedPlace,
   grabAt,

@@ -1,3 +1,82 @@
 import type english from '../en/grid';
 
-export default {} satisfies typeof english;
+export default {
+  roll_one: 'Cuadrícula de la idea, {{count, number}} nota',
+  roll_other: 'Cuadrícula de la idea, {{count, number}} notas',
+  undo: 'Deshacer',
+  redo: 'Rehacer',
+  loop: 'Repetir',
+  click: 'Claqueta',
+  rename: 'Cambiar nombre',
+  saveToLibrary: 'Guardar en Biblioteca',
+  inLibrary: 'En la Biblioteca',
+  export: 'Exportar .mid',
+  exportFailed: 'No se pudo compartir el archivo .mid. Inténtalo de nuevo.',
+  openInPlay: 'Abrir en Tocar',
+  unsure: 'Esta toma no se oyó muy clara. Escúchala y ajusta lo que falle.',
+  dismissHint: 'Cerrar el consejo',
+  emptyTitle: 'Aún no hay notas',
+  emptyBody: 'Toca dos veces la cuadrícula para añadir una.',
+  goneTitle: 'Esta idea ya no está',
+  goneBody: 'Se eliminó o la reemplazó una toma más reciente.',
+  goBack: 'Volver',
+  usb: { connected: 'MIDI: conectado', short: 'MIDI' },
+  note: {
+    description_one:
+      '{{name}}, compás {{bar}}, tiempo {{beat, number}}, dura {{count, number}} semicorchea. Nota {{place}} de {{total}}.',
+    description_other:
+      '{{name}}, compás {{bar}}, tiempo {{beat, number}}, dura {{count, number}} semicorcheas. Nota {{place}} de {{total}}.',
+    edit: 'Editar notas',
+    add: 'Añadir nota',
+    previous: 'Nota anterior',
+    next: 'Nota siguiente',
+    split: 'Dividir la nota',
+    merge: 'Unir con la nota siguiente',
+    delete: 'Eliminar la nota',
+  },
+  step: {
+    pitch: {
+      name: 'Altura',
+      less: 'Bajar un semitono',
+      more: 'Subir un semitono',
+    },
+    position: { name: 'Posición', less: 'Adelantar', more: 'Retrasar' },
+    length: { name: 'Duración', less: 'Acortar', more: 'Alargar' },
+  },
+  menu: {
+    open: 'Más',
+    octaveUp: 'Subir una octava',
+    octaveDown: 'Bajar una octava',
+    snap: 'Ajustar a la escala',
+    outOfScale_one: 'Hay {{count, number}} nota fuera de la escala',
+    outOfScale_other: 'Hay {{count, number}} notas fuera de la escala',
+    allInScale: 'Todas las notas están en la escala',
+  },
+  key: {
+    suggestions: 'Tus notas también encajan en',
+    transposeTitle: '¿Transportar las notas?',
+    transposeBody:
+      'Lleva la melodía de {{from}} a {{to}}, o conserva las notas y cambia solo la tonalidad.',
+    transpose: 'Transportar',
+    keepNotes: 'Conservar',
+  },
+  tempo: {
+    title: 'Tempo y compás',
+    caption: 'Negras por minuto',
+    half: 'Mitad',
+    double: 'Doble',
+    recountHelp: 'Corrigen un tempo mal detectado. La melodía suena igual.',
+  },
+  refusal: {
+    tooManyNotes: 'Una idea admite hasta {{notes, number}} notas.',
+    tooManyBeats: 'Una idea dura hasta {{beats, number}} negras.',
+    beforeStart: 'Esta nota ya está al principio.',
+    pitchOutOfRange: 'Eso dejaría una nota fuera del rango MIDI.',
+    bpmOutOfRange: 'El tempo va de {{slowest}} a {{fastest}} BPM.',
+    noteTooShort: 'Esta nota es demasiado corta para acortarla o dividirla.',
+    noRoom: 'Hay otra nota de la misma altura en medio.',
+    nothingToMerge: 'No hay una nota posterior con la que unirla.',
+    emptyTitle: 'Ponle un título a la idea.',
+    titleTooLong: 'El título admite hasta {{characters}} caracteres.',
+  },
+} satisfies typeof english;

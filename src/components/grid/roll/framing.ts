@@ -1,6 +1,5 @@
-/** Where the view goes: on opening, on a pinch, and to keep something in sight. */
-import { endBeat, MAX_BEATS, type Idea } from '../../../ideas/idea';
-import { freeCellAfter, type Place } from '../../../ideas/noteEdits';
+/** Where the view goes: on a scroll, on a pinch, and to keep something in sight. */
+import type { Place } from '../../../ideas/noteEdits';
 import { MAX_PITCH } from '../../../music/pitches';
 import {
   beatToX,
@@ -12,27 +11,22 @@ import {
   xToBeat,
   yToPitch,
   type Point,
-  type Size,
   type Viewport,
 } from './viewport';
 
 const BEAT_WIDTH = { least: 14, most: 240 };
 const ROW_HEIGHT = { least: 16, most: 52 };
 
-/** The roll opens no smaller than a finger can edit, and no larger than looks calm. */
-const OPENING_BEAT_WIDTH = { least: 44, most: 96 };
-const OPENING_ROW_HEIGHT = { least: 20, most: 32 };
-
-/** Empty beats after the idea, to add notes in. */
-const SPARE_BEATS = 8;
+/** Scrolled to the end, this much of the width is empty, to add notes in. */
+const SPARE_SHARE = 0.5;
 /** Space under the lowest row, so that it can be scrolled clear of the toolbar. */
 const SPARE_HEIGHT = 140;
 const REVEAL_MARGIN = { x: 28, y: 8 };
 
 export function scrollLimits(view: Viewport, durationBeats: number): Point {
   'worklet';
-  const beats = Math.min(durationBeats + SPARE_BEATS, MAX_BEATS);
-  const width = GUTTER_WIDTH + beats * view.beatWidth + REVEAL_MARGIN.x;
+  const width =
+    GUTTER_WIDTH + durationBeats * view.beatWidth + view.width * SPARE_SHARE;
   const height = RULER_HEIGHT + (MAX_PITCH + 1) * view.rowHeight + SPARE_HEIGHT;
   return {
     x: Math.max(0, width - view.width),
@@ -76,7 +70,7 @@ export function zoomedBy(
   );
 }
 
-/** Turns the page, so that `beat` is just inside the left edge. */
+/** With `beat` just inside the left edge. */
 export function startingAt(view: Viewport, beat: number): Viewport {
   'worklet';
   return { ...view, scrollX: beat * view.beatWidth - REVEAL_MARGIN.x };
@@ -84,6 +78,7 @@ export function startingAt(view: Viewport, beat: number): Viewport {
 
 /** The least scroll that shows a stretch whole, or fills the window with it. */
 function scrollToShow(start: number, length: number, from: number, to: number) {
+  'worklet';
   const startAligned = start - from;
   const endAligned = start + length - to;
   return within(
@@ -99,6 +94,7 @@ export function revealing(
   place: Place,
   coveredHeight: number,
 ): Viewport {
+  'worklet';
   const box = noteBox(view, place);
   const left = GUTTER_WIDTH;
   const right = view.width - REVEAL_MARGIN.x;
@@ -111,54 +107,24 @@ export function revealing(
   );
 }
 
-/** The pitches to centre on: all of them if they fit, or else the opening ones. */
-function openingRange(idea: Idea, mostRows: number) {
-  let lowest = (idea.notes.at(0) ?? freeCellAfter(idea)).pitch;
-  let highest = lowest;
-  for (const { pitch } of idea.notes) {
-    if (Math.max(highest, pitch) - Math.min(lowest, pitch) + 1 > mostRows)
-      break;
-    lowest = Math.min(lowest, pitch);
-    highest = Math.max(highest, pitch);
-  }
-  return { lowest, highest };
-}
-
-export function framedOn(
-  idea: Idea,
-  size: Size,
+/** Turns the page to `beat`, and scrolls up or down to the notes that follow it. */
+export function pageAt(
+  view: Viewport,
+  notes: Place[],
+  beat: number,
   coveredHeight: number,
 ): Viewport {
-  const width = size.width - GUTTER_WIDTH - REVEAL_MARGIN.x;
-  const height = size.height - RULER_HEIGHT - coveredHeight;
-  const { lowest, highest } = openingRange(
-    idea,
-    height / OPENING_ROW_HEIGHT.least,
+  'worklet';
+  const page = startingAt(view, beat);
+  const lastBeat = xToBeat(page, page.width);
+  const coming = notes.filter(
+    note =>
+      note.startBeat + note.lengthBeats > beat && note.startBeat < lastBeat,
   );
-  const rowsWithMargin = highest - lowest + 3;
-  const beats = Math.max(1, ...idea.notes.map(endBeat));
-
-  const view = {
-    ...size,
-    beatWidth: within(
-      width / beats,
-      OPENING_BEAT_WIDTH.least,
-      OPENING_BEAT_WIDTH.most,
-    ),
-    rowHeight: within(
-      height / rowsWithMargin,
-      OPENING_ROW_HEIGHT.least,
-      OPENING_ROW_HEIGHT.most,
-    ),
-    scrollX: 0,
-    scrollY: 0,
-  };
-  const middleY = pitchToY(view, (lowest + highest) / 2);
-  const centred = scrolledBy(view, 0, middleY - RULER_HEIGHT - height / 2);
-  const firstBeat = idea.notes.at(0)?.startBeat ?? 0;
-  const startsLate = firstBeat * view.beatWidth > width;
-  return keptInBounds(
-    startsLate ? startingAt(centred, firstBeat) : centred,
-    idea.durationBeats,
+  // The soonest note is revealed last, so it wins when they do not all fit.
+  const { scrollY } = coming.reduceRight(
+    (shown, note) => revealing(shown, note, coveredHeight),
+    page,
   );
+  return { ...page, scrollY };
 }

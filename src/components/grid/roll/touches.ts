@@ -23,6 +23,11 @@ const REACH = 16;
 /** The grip takes this much of a note's end, but never over a quarter of it. */
 const GRIP_INSIDE = 20;
 const GRIP_OUTSIDE = 28;
+/** A finger that moves further than this is dragging. */
+export const TAP_SLOP = 8;
+/** A note carried this near an edge scrolls the roll, by up to EDGE_SPEED dp a second. */
+const EDGE_WIDTH = 24;
+const EDGE_SPEED = 260;
 
 export type Target =
   | { kind: 'ruler'; beat: number }
@@ -34,6 +39,7 @@ export type Target =
 export interface Grab {
   note: NoteEvent;
   part: 'body' | 'end';
+  point: Point;
   beat: number;
   pitch: number;
 }
@@ -124,6 +130,7 @@ export function grabAt(
   return {
     note,
     part: point.x > gripX ? 'end' : 'body',
+    point,
     beat: xToBeat(view, point.x),
     pitch: yToPitch(view, point.y),
   };
@@ -155,5 +162,28 @@ export function draggedPlace(view: Viewport, grab: Grab, point: Point): Place {
     pitch: within(pitch + semitones, MIN_PITCH, MAX_PITCH),
     startBeat: within(shifted(startBeat, beats), 0, MAX_BEATS - lengthBeats),
     lengthBeats,
+  };
+}
+
+function pullAlong(
+  start: number,
+  now: number,
+  from: number,
+  to: number,
+): number {
+  'worklet';
+  // A note picked up near an edge scrolls nothing until it is pushed further.
+  const calmFrom = Math.min(start, from + EDGE_WIDTH);
+  const calmTo = Math.max(start, to - EDGE_WIDTH);
+  const depth = now - within(now, calmFrom - TAP_SLOP, calmTo + TAP_SLOP);
+  return within(depth / EDGE_WIDTH, -1, 1) * EDGE_SPEED;
+}
+
+/** How fast to scroll, in dp a second, for a note carried to `point`. */
+export function edgePull(view: Viewport, grab: Grab, point: Point): Point {
+  'worklet';
+  return {
+    x: pullAlong(grab.point.x, point.x, GUTTER_WIDTH, view.width),
+    y: pullAlong(grab.point.y, point.y, RULER_HEIGHT, view.height),
   };
 }

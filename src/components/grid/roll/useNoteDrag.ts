@@ -1,0 +1,81 @@
+import { useEffect, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { NoteEvent } from '../../../ideas/idea';
+import type { Place } from '../../../ideas/noteEdits';
+import { jumpTo, viewOf, type Camera } from './camera';
+import { scrolledBy } from './framing';
+import { draggedPlace, edgePull, type Grab } from './touches';
+import type { Point } from './viewport';
+
+export interface DragHandlers {
+  onSelect: (noteId: string) => void;
+  onHear: (pitch: number) => void;
+  onPlace: (noteId: string, place: Place) => void;
+}
+
+export type NoteDrag = ReturnType<typeof useNoteDrag>;
+
+/** Carries a note on the UI thread, and makes one edit when it is let go. */
+export function useNoteDrag(
+  camera: Camera,
+  { onSelect, onHear, onPlace }: DragHandlers,
+) {
+  const hold = useSharedValue<{ grab: Grab; finger: Point } | null>(null);
+  const carried = useSharedValue<NoteEvent | null>(null);
+  const [dropCount, setDropCount] = useState(0);
+
+  // Waiting for the render with the edited notes keeps the note from flicking back.
+  useEffect(() => carried.set(null), [carried, dropCount]);
+  useEffect(() => () => hold.set(null), [hold]);
+
+  const carry = (grab: Grab, finger: Point) => {
+    'worklet';
+    const place = draggedPlace(viewOf(camera), grab, finger);
+    const { pitch } = carried.get() ?? grab.note;
+    if (place.pitch !== pitch) scheduleOnRN(onHear, place.pitch);
+    hold.set({ grab, finger });
+    carried.set({ ...grab.note, ...place });
+  };
+
+  const scrollAtEdgesWhileHeld = () => {
+    'worklet';
+    let lastMs: number | null = null;
+    const onFrame = (nowMs: number) => {
+      const held = hold.get();
+      if (!held) return;
+      const view = viewOf(camera);
+      const pull = edgePull(view, held.grab, held.finger);
+      const seconds = (nowMs - (lastMs ?? nowMs)) / 1000;
+      if (pull.x !== 0 || pull.y !== 0) {
+        jumpTo(camera, scrolledBy(view, pull.x * seconds, pull.y * seconds));
+        carry(held.grab, held.finger);
+      }
+      lastMs = nowMs;
+      requestAnimationFrame(onFrame);
+    };
+    requestAnimationFrame(onFrame);
+  };
+
+  function putDown(noteId: string, place: Place | null) {
+    if (place) onPlace(noteId, place);
+    setDropCount(count => count + 1);
+  }
+
+  const start = (grab: Grab, finger: Point) => {
+    'worklet';
+    scheduleOnRN(onSelect, grab.note.id);
+    carry(grab, finger);
+    scrollAtEdgesWhileHeld();
+  };
+
+  /** Without a finger the drag was cancelled, and the note goes back. */
+  const end = (grab: Grab, finger: Point | null) => {
+    'worklet';
+    hold.set(null);
+    const place = finger && draggedPlace(viewOf(camera), grab, finger);
+    scheduleOnRN(putDown, grab.note.id, place);
+  };
+
+  return { carried, dropCount, start, carry, end };
+}
