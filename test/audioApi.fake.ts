@@ -11,6 +11,7 @@ export function fakeAudioApi() {
   const phone = {
     permission: 'Undetermined',
     answerToPrompt: 'Granted',
+    prompts: 0,
     session: { iosCategory: 'playback', iosMode: 'default' },
     inCall: false,
     broken: false,
@@ -36,7 +37,10 @@ export function fakeAudioApi() {
 
   const audioManager = {
     checkRecordingPermissions: async () => phone.permission,
-    requestRecordingPermissions: async () => phone.answerToPrompt,
+    async requestRecordingPermissions() {
+      phone.prompts += 1;
+      return phone.answerToPrompt;
+    },
     setAudioSessionOptions(session: typeof phone.session) {
       phone.session = session;
     },

@@ -21,28 +21,12 @@ const PLAYING_SESSION: SessionOptions = {
   iosMode: 'default',
 };
 
-interface Needs {
-  audioManager: typeof AudioManager;
-  recorder: AudioRecorder;
-  /** Runs work that shows a system prompt over the app. */
-  duringPrompt: <Answer>(ask: () => Promise<Answer>) => Promise<Answer>;
-}
-
-export function createPhoneMicrophone({
-  audioManager,
-  recorder,
-  duringPrompt,
-}: Needs): Microphone {
+export function createPhoneMicrophone(
+  audioManager: typeof AudioManager,
+  recorder: AudioRecorder,
+): Microphone {
   /** Set from the moment a start begins until its stop is complete. */
   let stopWatching: Unsubscribe | null = null;
-  let lastCall: Promise<unknown> = Promise.resolve();
-
-  /** The recorder starts and stops on a pool of threads, so calls take turns. */
-  function inTurn(call: () => Promise<void>) {
-    const result = lastCall.then(call);
-    lastCall = result.catch(() => {});
-    return result;
-  }
 
   function watchForLoss({ onLost }: MicrophoneListener): Unsubscribe {
     const interruptions = audioManager.addSystemEventListener(
@@ -106,10 +90,9 @@ export function createPhoneMicrophone({
     async requestPermission() {
       // Android can pause the app for a request even when it has nothing to ask.
       if (await hasPermission()) return true;
-      const ask = () => audioManager.requestRecordingPermissions();
-      return (await duringPrompt(ask)) === 'Granted';
+      return (await audioManager.requestRecordingPermissions()) === 'Granted';
     },
-    start: listener => inTurn(() => start(listener)),
-    stop: () => inTurn(stop),
+    start,
+    stop,
   };
 }

@@ -17,7 +17,7 @@ import { v4 as uuid } from 'uuid';
 import type { Services } from '../services/services';
 import { createSynthPlayer } from '../sound/synthPlayer';
 import { createAppStoreBilling } from './appStoreBilling';
-import { createForeground } from './foreground';
+import { watchForeground } from './foreground';
 import { createPhoneMicrophone } from './phoneMicrophone';
 import { createPhoneMidiOut } from './phoneMidiOut';
 import { createPhoneShareSheet } from './phoneShareSheet';
@@ -31,7 +31,6 @@ const DATABASE_NAME = 'zunzun';
 /** The real services. An entry point calls this once. */
 export function phoneServices(): Services {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
-  const foreground = createForeground(AppState, platform);
 
   return {
     billing: NativeAppStore
@@ -42,13 +41,9 @@ export function phoneServices(): Services {
       languageTags: () => getLocales().map(locale => locale.languageTag),
       keepAwake: awake => (awake ? activateKeepAwake() : deactivateKeepAwake()),
       openSettings: () => void Linking.openSettings(),
-      onForeground: foreground.onChange,
+      onForeground: watchForeground(AppState),
     },
-    microphone: createPhoneMicrophone({
-      audioManager: AudioManager,
-      recorder: new AudioRecorder(),
-      duringPrompt: foreground.duringPrompt,
-    }),
+    microphone: createPhoneMicrophone(AudioManager, new AudioRecorder()),
     midiOut: createPhoneMidiOut(NativeUsbMidi, platform),
     player: createSynthPlayer(() => new AudioContext()),
     shareSheet: createPhoneShareSheet(Share, platform),
