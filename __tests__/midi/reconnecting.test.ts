@@ -13,6 +13,15 @@ describe('losing the connection', () => {
     expect(notices).toEqual(['unplugged']);
   });
 
+  it('reports a cable that failed a send as it was pulled out', () => {
+    const { midiOut, notices } = studio();
+
+    midiOut.become('sendFailed');
+    midiOut.unplug();
+
+    expect(notices.at(-1)).toBe('unplugged');
+  });
+
   it('turns a failed send into the error state', () => {
     const { midi, midiOut } = studio();
     midiOut.failNextSend();
@@ -113,5 +122,30 @@ describe('reconnecting', () => {
     jest.advanceTimersByTime(2000);
 
     expect(heard().slice(-3)).toEqual(['off 60', 'on 64', 'off 64']);
+  });
+});
+
+describe('the background', () => {
+  it('releases every note, then frees the port without a notice', () => {
+    const { midi, midiOut, heard, notices } = studio();
+    midi.hold(60, 90);
+
+    midi.setForeground(false);
+
+    expect(heard()).toEqual(['on 60', 'off 60']);
+    expect(midiOut.reason()).toBe('disabled');
+    expect(notices).toEqual([]);
+  });
+
+  it.each([
+    [true, 'connected'],
+    [false, 'absent'],
+  ])('on return, with Pro %s, leaves the state %s', (isPro, usbState) => {
+    const { midi } = studio({ isPro });
+    midi.setForeground(false);
+
+    midi.setForeground(true);
+
+    expect(midi.state.getState().usbState).toBe(usbState);
   });
 });

@@ -29,11 +29,12 @@ export function createMidiSender({ midiOut, pro, settings, notify }: Needs) {
   });
   const state = createStore(connection);
   const isConnected = () => state.getState().usbState === 'connected';
-  let allowed = false;
+  let enabled = false;
+  let inForeground = true;
   let failureReported = false;
 
   function start(pitch: number, velocity: number, startMs?: number) {
-    if (!allowed) return nothingToRelease;
+    if (!enabled) return nothingToRelease;
     failureReported = false;
     const { midiChannel } = settings.state.getState();
     return ledger.start(midiChannel, pitch, velocity, startMs);
@@ -50,24 +51,26 @@ export function createMidiSender({ midiOut, pro, settings, notify }: Needs) {
   }
 
   function followConnection() {
-    const wasConnected = isConnected();
-    state.setState(connection());
-    if (!allowed || isConnected() === wasConnected) return;
-    if (isConnected()) ledger.reset().forEach(silenceChannel);
-    else if (midiOut.state() === 'absent') notify('unplugged');
-    else reportFailure();
+    const before = state.getState().usbState;
+    const { usbState, reason } = connection();
+    state.setState({ usbState, reason });
+    if (!enabled || usbState === before) return;
+    if (usbState === 'connected') ledger.reset().forEach(silenceChannel);
+    if (usbState === 'absent' && reason !== 'opening') notify('unplugged');
+    if (reason === 'sendFailed') reportFailure();
   }
 
-  function followPro() {
-    if (pro.allows('usbMidi') === allowed) return;
-    allowed = !allowed;
-    if (!allowed) ledger.releaseAll();
-    midiOut.setEnabled(allowed);
+  function enableWhenAllowed() {
+    const allowed = inForeground && pro.allows('usbMidi');
+    if (allowed === enabled) return;
+    enabled = allowed;
+    if (!enabled) ledger.releaseAll();
+    midiOut.setEnabled(enabled);
   }
 
   midiOut.onState(followConnection);
-  pro.state.subscribe(followPro);
-  followPro();
+  pro.state.subscribe(enableWhenAllowed);
+  enableWhenAllowed();
 
   return {
     state,
@@ -100,13 +103,19 @@ export function createMidiSender({ midiOut, pro, settings, notify }: Needs) {
       return start(pitch, velocity, startMs);
     },
 
+    /** Android lets one app hold the port, so the background gives it up. */
+    setForeground(foreground: boolean): void {
+      inForeground = foreground;
+      enableWhenAllowed();
+    },
+
     mutesPhone(): boolean {
       return isConnected() && settings.state.getState().muteWhileConnected;
     },
 
     /** Not every receiver obeys the controller, so note-offs go first. */
     allNotesOff(): void {
-      if (!allowed) return;
+      if (!enabled) return;
       ledger.reset();
       range(1, MIDI_CHANNEL_COUNT).forEach(silenceChannel);
     },
