@@ -1,3 +1,4 @@
+import type { PhonePlatform } from '../src/services/device';
 import type { MidiOut, UsbReason, UsbState } from '../src/services/midiOut';
 import { listeners } from './listeners';
 
@@ -23,10 +24,11 @@ export type FakeMidiOut = ReturnType<typeof fakeMidiOut>;
 const ERRORS: UsbReason[] = ['portBusy', 'openFailed', 'sendFailed'];
 
 /** A cable with a computer at its far end. It starts unplugged. */
-export function fakeMidiOut() {
+export function fakeMidiOut(platform: PhonePlatform = 'android') {
+  const unplugged = platform === 'ios' ? 'noHost' : 'noCable';
   const stateListeners = listeners<[UsbState]>();
   const messages: MidiMessage[] = [];
-  let cable: UsbReason = 'noCable';
+  let cable: UsbReason = unplugged;
   let enabled = false;
   let nextSendFails = false;
 
@@ -87,8 +89,10 @@ export function fakeMidiOut() {
     /** Everything sent, cable or not. A dropped message leaves this list. */
     messages,
     received,
+    /** The state of the cable itself, enabled or not. */
+    condition: () => cable,
     plugIn: () => change('portOpen'),
-    unplug: () => change('noCable'),
+    unplug: () => change(unplugged),
     /** Any other condition, such as `wrongMode` or `portBusy`. */
     become: (condition: UsbReason) => change(condition),
     failNextSend() {
