@@ -130,11 +130,11 @@ it('drops the click that was scheduled ahead when stopped', () => {
 
 it('reports the click last heard, not the one scheduled ahead', () => {
   const { metronome } = running(550);
-  expect(metronome.lastClick().index).toBe(0);
+  expect(metronome.lastClickIndex()).toBe(0);
 
   wait(20);
 
-  expect(metronome.lastClick().index).toBe(1);
+  expect(metronome.lastClickIndex()).toBe(1);
 });
 
 it.each([

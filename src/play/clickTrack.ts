@@ -38,12 +38,11 @@ export function createClickTrack(player: Player) {
       clicks.push({ index, atSeconds, sounding });
     },
 
-    lastHeard(): { index: number; secondsAgo: number } | null {
+    lastHeardIndex(): number | null {
       const nowSeconds = player.nowSeconds();
       forgetOlder(nowSeconds);
       if (clicks.length === 0 || clicks[0].atSeconds > nowSeconds) return null;
-      const { index, atSeconds } = clicks[0];
-      return { index, secondsAgo: nowSeconds - atSeconds };
+      return clicks[0].index;
     },
 
     cancel(): void {

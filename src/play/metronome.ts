@@ -50,8 +50,8 @@ export function createMetronome({ player, settings }: Needs) {
   return {
     state,
     setBpm,
-    /** The click last heard, by the audio clock: what the beat lights show. */
-    lastClick: clickTrack.lastHeard,
+    /** The place in the bar of the click last heard, by the audio clock. */
+    lastClickIndex: clickTrack.lastHeardIndex,
 
     start(): void {
       scheduler ??= startScheduler(player, endlessClicks());
