@@ -3,7 +3,7 @@ import { beatsToSeconds, secondsToBeats } from '../music/beats';
 import { clamp } from '../music/numbers';
 import type { Player } from '../services/player';
 
-const TICK_MS = 20;
+export const TICK_MS = 20;
 /** Long enough to outlast opening a screen. An edit is heard this much later. */
 const LOOK_AHEAD_SECONDS = 0.3;
 /** Lets the first sound reach the audio thread before it is due. */
