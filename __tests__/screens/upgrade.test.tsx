@@ -4,6 +4,7 @@ import { SLOW_STORE_MS } from '../../src/pro/pro';
 import { fakeDevice } from '../../test/device.fake';
 import { ideaWith } from '../../test/ideas';
 import { listedTitles, openLibrary } from '../../test/libraryScreen';
+import { openGrid } from '../../test/openGrid';
 import { tap, wait } from '../../test/renderApp';
 
 const BUY = `Buy · ${FAKE_PRICE}`;
@@ -36,6 +37,15 @@ describe('Upgrade', () => {
 
     expect(screen.queryByText(BUY)).toBeNull();
     expect(listedTitles()).toEqual(['Hum']);
+  });
+
+  it('returns to the grid that it was opened from, unlocked', async () => {
+    await openGrid(ideaWith([[60, 0]]));
+    await tap('Export .mid, needs Pro');
+
+    await tap(BUY);
+
+    expect(button('Export .mid')).toBeEnabled();
   });
 
   it('stays as it was after a cancelled purchase', async () => {
