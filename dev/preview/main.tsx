@@ -7,6 +7,7 @@ import { createSynthPlayer } from '../../src/sound/synthPlayer';
 import { fakeMidiOut } from '../../test/midiOut.fake';
 import { fakeBilling } from '../billing.fake';
 import { browserDevice } from './browserDevice';
+import CablePanel from './CablePanel';
 import { downloadSheet } from './downloadSheet';
 import MicrophonePanel from './MicrophonePanel';
 import StorePanel from './StorePanel';
@@ -16,7 +17,7 @@ const billing = fakeBilling('success', {
   storage: createAsyncStorage('fake-store'),
 });
 const microphone = await switchableMicrophone();
-const midiOut = fakeMidiOut();
+const midiOut = fakeMidiOut(browserDevice.platform);
 
 const services: Services = {
   billing,
@@ -35,6 +36,7 @@ createRoot(document.getElementById('panel')!).render(
   <>
     <MicrophonePanel microphone={microphone} />
     <StorePanel billing={billing} />
+    <CablePanel midiOut={midiOut} />
     <h2>Phone</h2>
     <a href="/">Android</a> · <a href="/?iphone">iPhone</a>
   </>,

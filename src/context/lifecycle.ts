@@ -14,84 +14,73 @@ export async function launch({
 }
 
 /** Stops the microphone and every sound, and lets go of every MIDI note. */
-export function fallSilent(sketchbook: Sketchbook): void {
-  const {
-    microphone,
-    recorder,
-    playback,
-    metronome,
-    instrument,
-    midi,
-    player,
-  } = sketchbook;
+export function fallSilent(book: Sketchbook): void {
   // Android reports its own permission prompt as the app going to the background.
-  if (!microphone.isAsking()) {
-    void recorder.stop();
+  if (!book.microphone.isAsking()) {
+    void book.recorder.stop();
+    void book.tuner.stop();
   }
-  playback.stop();
-  metronome.stop();
-  instrument.releaseAll();
-  midi.releaseAll();
-  player.sleep();
+  book.playback.stop();
+  book.metronome.stop();
+  book.instrument.releaseAll();
+  book.midi.releaseAll();
+  book.player.sleep();
+}
+
+function applyLanguage({ device, i18n, settings }: Sketchbook): void {
+  const { language } = settings.state.getState();
+  const locale = chooseLocale(language, device.languageTags());
+  if (locale !== i18n.language) void i18n.changeLanguage(locale);
+}
+
+function followForeground(book: Sketchbook, inForeground: boolean): void {
+  book.midi.setForeground(inForeground);
+  if (inForeground) {
+    applyLanguage(book);
+    void book.recorder.recheckPermission();
+  } else {
+    fallSilent(book);
+    void book.ideas.flush();
+  }
+}
+
+function keepAwakeWhileInUse(book: Sketchbook): Unsubscribe[] {
+  const { recorder, tuner, playback, metronome, instrument, midi } = book;
+
+  function update() {
+    book.device.keepAwake(
+      recorder.state.getState().status !== 'idle' ||
+        tuner.state.getState().status === 'listening' ||
+        playback.state.getState().ideaId !== null ||
+        metronome.state.getState().running ||
+        instrument.state.getState().inView ||
+        midi.state.getState().usbState === 'connected',
+    );
+  }
+
+  return [recorder, tuner, playback, metronome, instrument, midi].map(feature =>
+    feature.state.subscribe(update),
+  );
 }
 
 /** Keeps the features in step with each other and with the phone. */
-export function connectFeatures(sketchbook: Sketchbook): Unsubscribe {
-  const {
-    device,
-    i18n,
-    settings,
-    ideas,
-    recorder,
-    playback,
-    metronome,
-    midi,
-    instrument,
-  } = sketchbook;
-
-  function applyLanguage() {
-    const locale = chooseLocale(
-      settings.state.getState().language,
-      device.languageTags(),
-    );
-    if (locale !== i18n.language) void i18n.changeLanguage(locale);
-  }
-
-  function keepAwakeWhileInUse() {
-    device.keepAwake(
-      recorder.state.getState().status !== 'idle' ||
-        playback.state.getState().ideaId !== null ||
-        metronome.state.getState().running ||
-        midi.state.getState().usbState === 'connected' ||
-        instrument.state.getState().inView,
-    );
-  }
-
+export function connectFeatures(book: Sketchbook): Unsubscribe {
   const subscriptions = [
-    settings.state.subscribe(applyLanguage),
-    ...[
-      recorder.state,
-      playback.state,
-      metronome.state,
-      midi.state,
-      instrument.state,
-    ].map(store => store.subscribe(keepAwakeWhileInUse)),
-    recorder.state.subscribe(({ status }) => {
+    ...keepAwakeWhileInUse(book),
+    book.device.onForeground(inForeground =>
+      followForeground(book, inForeground),
+    ),
+    book.settings.state.subscribe(() => applyLanguage(book)),
+    // A take must not hear the phone's own sounds.
+    book.recorder.state.subscribe(({ status }) => {
       if (status !== 'starting') return;
-      playback.stop();
-      metronome.stop();
-    }),
-    device.onForeground(inForeground => {
-      void ideas.flush();
-      if (!inForeground) return fallSilent(sketchbook);
-      applyLanguage();
-      void recorder.recheckPermission();
+      book.playback.stop();
+      book.metronome.stop();
     }),
   ];
-  keepAwakeWhileInUse();
 
   return () => {
-    fallSilent(sketchbook);
+    fallSilent(book);
     subscriptions.forEach(unsubscribe => unsubscribe());
   };
 }

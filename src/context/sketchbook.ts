@@ -5,6 +5,7 @@ import { createIdeas } from '../ideas/ideas';
 import { createExporter } from '../midi/exporter';
 import { createMidiSender } from '../midi/midiSender';
 import { createSharedMicrophone } from '../pitch/sharedMicrophone';
+import { createTuner } from '../pitch/tuner';
 import { createInstrument } from '../play/instrument';
 import { createMetronome } from '../play/metronome';
 import { createPlayback } from '../play/playback';
@@ -89,5 +90,6 @@ export function createSketchbook(services: Services) {
     instrument: createInstrument({ player, midi, pro, settings }),
     metronome: createMetronome({ player, settings }),
     playback: createPlayback({ player, midi, settings }),
+    tuner: createTuner({ microphone, settings }),
   };
 }
