@@ -11,15 +11,22 @@ import Text from './Text';
 const SHORT_WINDOW = 700;
 
 interface Props {
-  /** Marks a problem. Without it, the hummingbird shows. */
+  /** Marks a problem. Without it, `picture` or else the hummingbird shows. */
   icon?: IconName;
+  picture?: ReactNode;
   title: string;
   body?: string;
   /** What to do next. */
   children?: ReactNode;
 }
 
-export default function EmptyState({ icon, title, body, children }: Props) {
+export default function EmptyState({
+  icon,
+  picture,
+  title,
+  body,
+  children,
+}: Props) {
   const styles = useStyles();
   const short = useSafeAreaFrame().height < SHORT_WINDOW;
   return (
@@ -30,7 +37,7 @@ export default function EmptyState({ icon, title, body, children }: Props) {
             <Icon name={icon} color="gold" size={28} />
           </View>
         ) : (
-          <Mark size={short ? 64 : 108} />
+          (picture ?? <Mark size={short ? 64 : 108} />)
         )}
       </View>
       <Text variant={short ? 'subheading' : 'heading'} centered>
