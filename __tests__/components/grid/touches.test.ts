@@ -1,9 +1,9 @@
-import { framedOn } from '../../../src/components/grid/roll/opening';
 import {
   draggedPlace,
-  grabAt,
-  targetAt,
-} from '../../../src/components/grid/roll/touches';
+  edgePull,
+} from '../../../src/components/grid/roll/dragging';
+import { framedOn } from '../../../src/components/grid/roll/opening';
+import { grabAt, targetAt } from '../../../src/components/grid/roll/touches';
 import { beatToX, pitchToY } from '../../../src/components/grid/roll/viewport';
 import { ideaWith } from '../../../test/ideas';
 
@@ -128,5 +128,19 @@ describe('a drag', () => {
 
   it('shrinks a note no further than a sixteenth', () => {
     expect(dragged(at(60, 1.9), at(60, -2)).lengthBeats).toBe(0.25);
+  });
+});
+
+describe('a note carried near an edge', () => {
+  it('pulls the view that way', () => {
+    const grab = grabAt(view, notes, null, at(60, 1));
+    expect(edgePull(view, grab, { ...grab.point, x: 358 }).x).toBeGreaterThan(
+      0,
+    );
+  });
+
+  it('pulls nothing if that is where it was picked up', () => {
+    const grab = grabAt(view, notes, null, at(60, 0.1));
+    expect(edgePull(view, grab, at(61, 0.05))).toEqual({ x: 0, y: 0 });
   });
 });

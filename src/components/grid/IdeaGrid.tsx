@@ -13,7 +13,7 @@ import TitleDialog from '../TitleDialog';
 import Touchable from '../Touchable';
 import ActionRow from './ActionRow';
 import IdeaChips from './IdeaChips';
-import IdeaMenu from './IdeaMenu';
+import IdeaMenu, { afterMenuCloses } from './IdeaMenu';
 import RollArea from './RollArea';
 import TransportButtons from './TransportButtons';
 import UndoButtons from './UndoButtons';
@@ -45,7 +45,7 @@ export default function IdeaGrid({ idea }: { idea: Idea }) {
   const menuActions: IdeaAction[] = [
     { icon: 'plus', label: t('grid.note.add'), onPress: selection.addNext },
     { icon: 'rename', label: t('grid.rename'), onPress: rename },
-    ...(sideways ? actions : []),
+    ...(sideways ? actions.map(afterMenuCloses) : []),
   ];
   const chips = <IdeaChips idea={idea} tryEdit={tryEdit} />;
   const transportButtons = (

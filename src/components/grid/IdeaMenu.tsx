@@ -11,6 +11,12 @@ import type { TryEdit } from './useEditing';
 import type { IdeaAction } from './useIdeaActions';
 
 const OCTAVE = 12;
+const CLOSING_MS = 200;
+
+/** On iOS a share sheet opened over the menu would close along with it. */
+export function afterMenuCloses(action: IdeaAction): IdeaAction {
+  return { ...action, onPress: () => setTimeout(action.onPress, CLOSING_MS) };
+}
 
 interface Props {
   idea: Idea;

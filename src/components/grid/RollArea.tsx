@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Idea } from '../../ideas/idea';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import type { Idea, NoteEvent } from '../../ideas/idea';
 import { makeStyles } from '../../theme/makeStyles';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../theme/metrics';
 import Text from '../Text';
@@ -30,6 +34,12 @@ export default function RollArea({ idea, selection, transport }: Props) {
   const description = useNoteDescription(idea, selection);
   const count = idea.notes.length;
 
+  // The toolbar steps aside, so that it hides no note that is being dragged.
+  const carried = useSharedValue<NoteEvent | null>(null);
+  const asideWhileDragging = useAnimatedStyle(() => ({
+    opacity: carried.get() ? 0 : 1,
+  }));
+
   return (
     <View style={styles.area}>
       <View
@@ -51,6 +61,7 @@ export default function RollArea({ idea, selection, transport }: Props) {
             idea={idea}
             size={size}
             coveredHeight={toolbarSize?.height ?? ONE_ROW_OF_TOOLS}
+            carried={carried}
             selection={selection}
             transport={transport}
           />
@@ -67,7 +78,13 @@ export default function RollArea({ idea, selection, transport }: Props) {
         </View>
       )}
       <View onLayout={onToolbarLayout} style={styles.dock}>
-        <View style={[styles.toolbar, selection.note && styles.fullWidth]}>
+        <Animated.View
+          style={[
+            styles.toolbar,
+            selection.note && styles.fullWidth,
+            asideWhileDragging,
+          ]}
+        >
           {selection.note ? (
             <NoteToolbar
               idea={idea}
@@ -77,7 +94,7 @@ export default function RollArea({ idea, selection, transport }: Props) {
           ) : (
             <IdleToolbar hasNotes={count > 0} selection={selection} />
           )}
-        </View>
+        </Animated.View>
       </View>
     </View>
   );

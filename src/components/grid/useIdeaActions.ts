@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSketchbook } from '../../context/SketchbookContext';
 import { useProGate } from '../../context/useProGate';
@@ -22,15 +21,15 @@ export function useIdeaActions(
 ): IdeaAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { exporter, instrument, toasts } = useSketchbook();
+  const { exporter, instrument, pro, toasts } = useSketchbook();
   const library = useProGate('library');
   const exporting = useProGate('export');
-  const [sharing, setSharing] = useState(false);
+  const scales = useProGate('allScales');
+  // An idea keeps its scale when Pro ends, but Play will not take it.
+  const scaleLocked = !pro.allowsScale(idea.scaleId);
 
   async function exportIdea() {
-    setSharing(true);
     const outcome = await exporter.exportIdea(idea);
-    setSharing(false);
     if (outcome === 'locked') exporting.openUpgrade();
     if (outcome === 'failed') toasts.show(t('grid.exportFailed'));
   }
@@ -53,9 +52,14 @@ export function useIdeaActions(
       icon: 'share',
       label: t('grid.export'),
       locked: exporting.locked,
-      disabled: idea.notes.length === 0 || sharing,
+      disabled: idea.notes.length === 0,
       onPress: () => void exportIdea(),
     },
-    { icon: 'piano', label: t('grid.openInPlay'), onPress: openInPlay },
+    {
+      icon: 'piano',
+      label: t('grid.openInPlay'),
+      locked: scaleLocked,
+      onPress: scaleLocked ? scales.openUpgrade : openInPlay,
+    },
   ];
 }

@@ -5,9 +5,9 @@ import {
   GestureDetector,
   useCompetingGestures,
 } from 'react-native-gesture-handler';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
-import type { Idea } from '../../../ideas/idea';
+import type { Idea, NoteEvent } from '../../../ideas/idea';
 import { usePalette } from '../../../theme/palette';
 import type { Selection } from '../useSelection';
 import type { Transport } from '../useTransport';
@@ -28,6 +28,8 @@ interface Props {
   size: Size;
   /** How much of the bottom lies under the toolbar. */
   coveredHeight: number;
+  /** The note being dragged, where it would land. */
+  carried: SharedValue<NoteEvent | null>;
   selection: Selection;
   transport: Transport;
 }
@@ -37,6 +39,7 @@ export default function PianoRoll({
   idea,
   size,
   coveredHeight,
+  carried,
   selection,
   transport,
 }: Props) {
@@ -55,8 +58,7 @@ export default function PianoRoll({
     onPlace: selection.place,
     onSeek: transport.seek,
   };
-  const drag = useNoteDrag(camera, handlers);
-  const { carried, dropCount } = drag;
+  const drag = useNoteDrag(camera, carried, handlers);
   const gesture = useCompetingGestures(
     usePanAndPinch(camera, notes, selected, drag),
     useTaps(camera, notes, handlers),
@@ -65,7 +67,7 @@ export default function PianoRoll({
   useEffect(() => {
     if (selection.note)
       scheduleOnUI(reveal, camera, selection.note, coveredHeight);
-  }, [camera, selection.note, coveredHeight, dropCount]);
+  }, [camera, selection.note, coveredHeight, drag.dropCount]);
 
   const [recorder] = useState(() => Skia.PictureRecorder());
   const picture = useDerivedValue(() => {

@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { NoteEvent } from '../../../ideas/idea';
 import type { Place } from '../../../ideas/noteEdits';
 import { jumpTo, viewOf, type Camera } from './camera';
 import { scrolledBy } from './framing';
-import { draggedPlace, edgePull, type Grab } from './touches';
+import { draggedPlace, edgePull } from './dragging';
+import type { Grab } from './touches';
 import type { Point } from './viewport';
 
 export interface DragHandlers {
@@ -14,15 +15,21 @@ export interface DragHandlers {
   onPlace: (noteId: string, place: Place) => void;
 }
 
+interface Hold {
+  grab: Grab;
+  finger: Point;
+  place: Place;
+}
+
 export type NoteDrag = ReturnType<typeof useNoteDrag>;
 
-/** Carries a note on the UI thread, and makes one edit when it is let go. */
+/** Moves `carried` on the UI thread, and makes one edit when it is let go. */
 export function useNoteDrag(
   camera: Camera,
+  carried: SharedValue<NoteEvent | null>,
   { onSelect, onHear, onPlace }: DragHandlers,
 ) {
-  const hold = useSharedValue<{ grab: Grab; finger: Point } | null>(null);
-  const carried = useSharedValue<NoteEvent | null>(null);
+  const hold = useSharedValue<Hold | null>(null);
   const [dropCount, setDropCount] = useState(0);
 
   // Waiting for the render with the edited notes keeps the note from flicking back.
@@ -32,9 +39,9 @@ export function useNoteDrag(
   const carry = (grab: Grab, finger: Point) => {
     'worklet';
     const place = draggedPlace(viewOf(camera), grab, finger);
-    const { pitch } = carried.get() ?? grab.note;
-    if (place.pitch !== pitch) scheduleOnRN(onHear, place.pitch);
-    hold.set({ grab, finger });
+    const before = hold.get()?.place ?? grab.note;
+    if (place.pitch !== before.pitch) scheduleOnRN(onHear, place.pitch);
+    hold.set({ grab, finger, place });
     carried.set({ ...grab.note, ...place });
   };
 
@@ -57,11 +64,6 @@ export function useNoteDrag(
     requestAnimationFrame(onFrame);
   };
 
-  function putDown(noteId: string, place: Place | null) {
-    if (place) onPlace(noteId, place);
-    setDropCount(count => count + 1);
-  }
-
   const start = (grab: Grab, finger: Point) => {
     'worklet';
     scheduleOnRN(onSelect, grab.note.id);
@@ -69,13 +71,23 @@ export function useNoteDrag(
     scrollAtEdgesWhileHeld();
   };
 
-  /** Without a finger the drag was cancelled, and the note goes back. */
-  const end = (grab: Grab, finger: Point | null) => {
+  function putDown(noteId: string, place: Place | null) {
+    if (place) onPlace(noteId, place);
+    setDropCount(count => count + 1);
+  }
+
+  /** The note lands where it was last drawn, however the finger rolls as it lifts. */
+  const end = (outcome: 'dropped' | 'cancelled') => {
     'worklet';
+    const held = hold.get();
+    if (!held) return;
     hold.set(null);
-    const place = finger && draggedPlace(viewOf(camera), grab, finger);
-    scheduleOnRN(putDown, grab.note.id, place);
+    scheduleOnRN(
+      putDown,
+      held.grab.note.id,
+      outcome === 'dropped' ? held.place : null,
+    );
   };
 
-  return { carried, dropCount, start, carry, end };
+  return { dropCount, start, carry, end };
 }

@@ -19,10 +19,10 @@ export function usePanAndPinch(
 ) {
   const grabbed = useSharedValue<Grab | null>(null);
 
+  /** A second finger means zooming, so a note under the first goes back. */
   const letGo = () => {
     'worklet';
-    const grab = grabbed.get();
-    if (grab) drag.end(grab, null);
+    drag.end('cancelled');
     grabbed.set(null);
   };
 
@@ -51,10 +51,9 @@ export function usePanAndPinch(
       if (grab) drag.carry(grab, { x, y });
       else jumpTo(camera, scrolledBy(viewOf(camera), -changeX, -changeY));
     },
-    onDeactivate: ({ x, y, velocityX, velocityY, canceled }) => {
+    onDeactivate: ({ velocityX, velocityY, canceled }) => {
       'worklet';
-      const grab = grabbed.get();
-      if (grab) drag.end(grab, canceled ? null : { x, y });
+      if (grabbed.get()) drag.end(canceled ? 'cancelled' : 'dropped');
       else coast(camera, { x: -velocityX, y: -velocityY });
     },
     onFinalize: () => {
