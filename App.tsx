@@ -20,8 +20,8 @@ export default function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView style={styles.app}>
       <SketchbookProvider sketchbook={sketchbook}>
-        <ErrorBoundary onError={() => fallSilent(sketchbook)}>
-          <SafeAreaProvider>
+        <SafeAreaProvider>
+          <ErrorBoundary onError={() => fallSilent(sketchbook)}>
             <StatusBar
               barStyle={
                 appearance === 'dark' ? 'light-content' : 'dark-content'
@@ -29,8 +29,8 @@ export default function App({ services }: { services: Services }) {
             />
             <AppNavigator />
             <Toasts />
-          </SafeAreaProvider>
-        </ErrorBoundary>
+          </ErrorBoundary>
+        </SafeAreaProvider>
       </SketchbookProvider>
     </GestureHandlerRootView>
   );
