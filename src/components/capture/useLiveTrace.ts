@@ -1,5 +1,10 @@
 import { useEffect, useState } from 'react';
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  Easing,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { createLiveTrace, EMPTY_TRACE } from '../../capture/liveTrace';
 import { useSketchbook } from '../../context/SketchbookContext';
 import { clamp } from '../../music/numbers';
@@ -11,6 +16,8 @@ const SLACK_SEMITONES = 4;
 const NAME_LINGERS_SECONDS = 0.3;
 /** Smooths the step that each chunk of sound would make in the scrolling. */
 const SCROLL = { duration: 80, easing: Easing.linear };
+/** When frames are dropped, the newest point still stays in view. */
+const MOST_LAG_SECONDS = 0.15;
 
 export type TraceValues = ReturnType<typeof useLiveTrace>['values'];
 
@@ -18,7 +25,10 @@ export type TraceValues = ReturnType<typeof useLiveTrace>['values'];
 export function useLiveTrace() {
   const { recorder } = useSketchbook();
   const trace = useSharedValue(EMPTY_TRACE);
-  const nowSeconds = useSharedValue(0);
+  const easedSeconds = useSharedValue(0);
+  const nowSeconds = useDerivedValue(() =>
+    Math.max(easedSeconds.get(), trace.get().nowSeconds - MOST_LAG_SECONDS),
+  );
   const middlePitch = useSharedValue(OPENING_PITCH);
   const [heldPitch, setHeldPitch] = useState<number | null>(null);
 
@@ -29,7 +39,7 @@ export function useLiveTrace() {
     return recorder.heard.subscribe(({ newReadings }) => {
       const latest = extend(newReadings);
       trace.set(latest);
-      nowSeconds.set(withTiming(latest.nowSeconds, SCROLL));
+      easedSeconds.set(withTiming(latest.nowSeconds, SCROLL));
 
       const hold = latest.holds.at(-1);
       if (!hold || latest.nowSeconds - hold.toSeconds > NAME_LINGERS_SECONDS)
@@ -46,7 +56,7 @@ export function useLiveTrace() {
         middlePitch.set(withTiming(middle));
       }
     });
-  }, [recorder, trace, nowSeconds, middlePitch]);
+  }, [recorder, trace, easedSeconds, middlePitch]);
 
   return { heldPitch, values: { trace, nowSeconds, middlePitch } };
 }
