@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, describe, it } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
-import { PALETTES } from '../src/theme/palette';
 import { openPhone } from './phone';
 
-const LIT = `rgb(${Buffer.from(PALETTES.light.green.slice(1), 'hex').join(', ')})`;
+/** The light theme's green, which a key or pad takes under a finger. */
+const LIT = 'rgb(10, 107, 82)';
 
 describe('playing with several fingers', () => {
   let phone: Awaited<ReturnType<typeof openPhone>>;

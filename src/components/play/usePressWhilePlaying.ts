@@ -13,14 +13,12 @@ export function usePressWhilePlaying(action: () => void) {
 
   const gesture = useManualGesture({
     disableReanimated: true,
-    onTouchesDown: actIfPlaying,
+    onTouchesDown: () => {
+      actedOnTouch.current =
+        heldKeys.getState().size + heldPads.getState().size > 0;
+      if (actedOnTouch.current) action();
+    },
   });
-
-  function actIfPlaying() {
-    actedOnTouch.current =
-      heldKeys.getState().size + heldPads.getState().size > 0;
-    if (actedOnTouch.current) action();
-  }
 
   function onPress() {
     if (!actedOnTouch.current) action();
