@@ -1,6 +1,7 @@
 import { CONCERT_A4_HZ, hzToMidi, midiToHz } from '../music/pitches';
 import { createPitchTracker } from './pitchTracker';
 import { createTunerFollower } from './tunerFollower';
+import { upsampledInto } from './tunerUpsampler';
 
 export const IN_TUNE_CENTS = 5;
 
@@ -55,12 +56,12 @@ export function createTunerReader({ a4Hz }: { a4Hz: number }) {
     /** Null for silence and for sound with no clear pitch. */
     reading: () => reading,
 
-    push(samples: Float32Array, sampleRate: number): void {
+    push: upsampledInto((samples, sampleRate) => {
       for (const frame of tracker.push(samples, sampleRate)) {
         follower.follow(frame);
         reading = nameThePitch();
       }
-    },
+    }),
 
     setReference(newA4Hz: number): void {
       a4Hz = newA4Hz;
