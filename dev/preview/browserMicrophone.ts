@@ -1,6 +1,6 @@
 import type { Microphone } from '../../src/services/microphone';
 
-const CHUNK_SAMPLES = 2048;
+const TAP_URL = new URL('./microphoneTap.js', import.meta.url);
 
 // Voice processing treats a held note as noise and fades it out.
 const UNPROCESSED = {
@@ -33,12 +33,12 @@ export function browserMicrophone(): Microphone {
       stream ??= await navigator.mediaDevices.getUserMedia(UNPROCESSED);
       stream.getTracks()[0].onended = () => listener.onLost('failed');
       context = new AudioContext();
-      const tap = context.createScriptProcessor(CHUNK_SAMPLES, 1, 1);
-      tap.onaudioprocess = ({ inputBuffer }) =>
-        listener.onSamples(
-          inputBuffer.getChannelData(0),
-          inputBuffer.sampleRate,
-        );
+      const { sampleRate } = context;
+      await context.audioWorklet.addModule(TAP_URL);
+      const tap = new AudioWorkletNode(context, 'microphone-tap');
+      tap.port.onmessage = ({ data }: MessageEvent<Float32Array>) => {
+        if (stream) listener.onSamples(data, sampleRate);
+      };
       context
         .createMediaStreamSource(stream)
         .connect(tap)
