@@ -33,6 +33,13 @@ describe('the key', () => {
     expect(moved).toMatchObject({ keyRoot, notes: [{ pitch }] });
   });
 
+  it('returns to the same octave from a key a tritone away', () => {
+    const away = accepted(
+      transposeToKey(sung, { keyRoot: 6, scaleId: 'major' }),
+    );
+    expect(transposeToKey(away, sung)).toEqual(sung);
+  });
+
   it('moves no notes when the scale changes', () => {
     expect(setKey(sung, { keyRoot: 0, scaleId: 'minor' }).notes).toBe(
       sung.notes,

@@ -1,5 +1,4 @@
 import { MAX_BPM, MIN_BPM, type TimeSig } from '../music/beats';
-import { modulo } from '../music/numbers';
 import { isMidiPitch } from '../music/pitches';
 import { isInScale, type Key } from '../music/scales';
 import { withNotes, type Edited } from './edit';
@@ -39,9 +38,11 @@ export function setKey(idea: Idea, { keyRoot, scaleId }: Key): Idea {
   return { ...idea, keyRoot, scaleId };
 }
 
-/** Takes the shorter way: C to A is down 3, not up 9. A tritone goes up. */
+/** Takes the shorter way: C to A is down 3, not up 9. */
 export function transposeToKey(idea: Idea, key: Key): Edited {
-  const semitones = modulo(key.keyRoot - idea.keyRoot + 5, 12) - 5;
+  const direct = key.keyRoot - idea.keyRoot;
+  const otherWay = direct - Math.sign(direct) * 12;
+  const semitones = Math.abs(direct) <= 6 ? direct : otherWay;
   return transpose(setKey(idea, key), semitones);
 }
 

@@ -77,6 +77,6 @@ export default function IdeaChips({ idea, tryEdit }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   chips: { paddingHorizontal: SPACE.page, gap: SPACE.small },
 });

@@ -43,9 +43,9 @@ export default function IdeaGrid({ idea }: { idea: Idea }) {
   }
 
   const menuActions: IdeaAction[] = [
-    { icon: 'plus', label: t('grid.note.add'), onPress: selection.addNext },
-    { icon: 'rename', label: t('grid.rename'), onPress: rename },
     ...(sideways ? actions.map(afterMenuCloses) : []),
+    { icon: 'rename', label: t('grid.rename'), onPress: rename },
+    { icon: 'plus', label: t('grid.note.add'), onPress: selection.addNext },
   ];
   const chips = <IdeaChips idea={idea} tryEdit={tryEdit} />;
   const transportButtons = (
@@ -70,7 +70,7 @@ export default function IdeaGrid({ idea }: { idea: Idea }) {
       }
       actions={
         <>
-          {sideways && chips}
+          {sideways && <View style={styles.headerChips}>{chips}</View>}
           <UndoButtons editor={editor} />
           <IdeaMenu idea={idea} tryEdit={tryEdit} moreActions={menuActions} />
         </>
@@ -103,6 +103,7 @@ export default function IdeaGrid({ idea }: { idea: Idea }) {
 
 const useStyles = makeStyles(palette => ({
   title: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  headerChips: { maxWidth: '52%' },
   middle: { flex: 1, flexDirection: 'row' },
   panel: {
     paddingTop: SPACE.gap,

@@ -21,7 +21,7 @@ export function afterMenuCloses(action: IdeaAction): IdeaAction {
 interface Props {
   idea: Idea;
   tryEdit: TryEdit;
-  /** Listed after the edits to the whole idea. */
+  /** Listed before the edits to the whole idea. */
   moreActions: IdeaAction[];
 }
 
@@ -52,6 +52,7 @@ function Rows({
   const { t } = useTranslation();
   const count = countOutOfScale(idea);
   const actions: IdeaAction[] = [
+    ...moreActions,
     {
       icon: 'octaveUp',
       label: t('grid.menu.octaveUp'),
@@ -72,7 +73,6 @@ function Rows({
       disabled: count === 0,
       onPress: () => tryEdit(snapToScale),
     },
-    ...moreActions,
   ];
 
   return (

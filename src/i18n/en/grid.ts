@@ -59,7 +59,7 @@ export default {
     caption: 'Quarter notes per minute',
     half: 'Half',
     double: 'Double',
-    recountHelp: 'These fix a misheard tempo. The melody sounds the same.',
+    recountHelp: 'These fix a misheard tempo.\nThe melody sounds the same.',
   },
   refusal: {
     tooManyNotes: 'An idea holds up to {{notes, number}} notes.',

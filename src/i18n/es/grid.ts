@@ -65,7 +65,7 @@ export default {
     caption: 'Negras por minuto',
     half: 'Mitad',
     double: 'Doble',
-    recountHelp: 'Corrigen un tempo mal detectado. La melodía suena igual.',
+    recountHelp: 'Corrigen un tempo mal detectado.\nLa melodía suena igual.',
   },
   refusal: {
     tooManyNotes: 'Una idea admite hasta {{notes, number}} notas.',

@@ -42,6 +42,9 @@ function labelOf(name: string, font: SkFont): Label {
 
 /** Measures every name once, so that no frame has to. */
 export function makeLettering(names: string[], font: SkFont): Lettering {
+  // Otherwise Skia rounds each letter to a whole dp, and small text spaces unevenly.
+  font.setSubpixel(true);
+  font.setLinearMetrics(true);
   const signs = Object.entries(SIGN_OUTLINES).map(
     ([sign, outline]) => [sign, Skia.Path.MakeFromSVGString(outline)] as const,
   );

@@ -1,3 +1,4 @@
+import { median } from '../../../capture/statistics';
 import { endBeat, type Idea } from '../../../ideas/idea';
 import { freeCellAfter } from '../../../ideas/noteEdits';
 import { keptInBounds, scrolledBy, startingAt } from './framing';
@@ -13,6 +14,7 @@ import {
 /** The roll opens no smaller than a finger can edit, and no larger than looks calm. */
 const OPENING_BEAT_WIDTH = { least: 56, most: 96 };
 const OPENING_ROW_HEIGHT = { least: 20, most: 32 };
+const USUAL_NOTE_WIDTH = 21;
 const END_MARGIN = 28;
 
 /** The pitches to centre on: all of them if they fit, or else the opening ones. */
@@ -28,6 +30,16 @@ function openingRange(idea: Idea, mostRows: number) {
   return { lowest, highest };
 }
 
+/** Fits the whole melody in, unless that would leave its notes too thin to touch. */
+function openingBeatWidth({ notes }: Idea, width: number): number {
+  const { least, most } = OPENING_BEAT_WIDTH;
+  if (notes.length === 0) return least;
+  const toFitAll = width / Math.max(...notes.map(endBeat));
+  const toTouch =
+    USUAL_NOTE_WIDTH / median(notes.map(note => note.lengthBeats));
+  return within(Math.max(toFitAll, toTouch), least, most);
+}
+
 /** The view that the roll opens with. */
 export function framedOn(
   idea: Idea,
@@ -41,15 +53,10 @@ export function framedOn(
     height / OPENING_ROW_HEIGHT.least,
   );
   const rowsWithMargin = highest - lowest + 3;
-  const beats = Math.max(1, ...idea.notes.map(endBeat));
 
   const view = {
     ...size,
-    beatWidth: within(
-      width / beats,
-      OPENING_BEAT_WIDTH.least,
-      OPENING_BEAT_WIDTH.most,
-    ),
+    beatWidth: openingBeatWidth(idea, width),
     rowHeight: within(
       height / rowsWithMargin,
       OPENING_ROW_HEIGHT.least,
