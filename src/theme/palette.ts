@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 const dark = {
   page: '#0C1413',
@@ -51,8 +52,15 @@ const light: Palette = {
 
 export const PALETTES = { dark, light };
 
+function onAppearanceChange(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 export function useAppearance(): keyof typeof PALETTES {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useSyncExternalStore(onAppearanceChange, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+  );
 }
 
 export function usePalette(): Palette {
