@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { range } from '../src/music/numbers';
 import type { Player } from '../src/services/player';
 import { createSynthPlayer } from '../src/sound/synthPlayer';
@@ -16,7 +17,10 @@ export async function renderSound(
 ): Promise<Float32Array> {
   const length = Math.round(seconds * SAMPLE_RATE);
   const context = new OfflineAudioContext(1, length, SAMPLE_RATE);
+  let registered;
   const later: Later = async (atSeconds, action) => {
+    // The library gives no signal once it has registered a suspension.
+    registered = setTimeout(200);
     await context.suspend(atSeconds);
     action();
     await context.resume();
@@ -26,8 +30,7 @@ export async function renderSound(
     later,
     context,
   );
-  // The library registers a suspension on another thread, and gives no signal.
-  await new Promise(resolve => setTimeout(resolve, 50));
+  await registered;
   const buffer = await context.startRendering();
   return buffer.getChannelData(0).slice();
 }

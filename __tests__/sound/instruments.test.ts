@@ -128,6 +128,13 @@ describe('the four sounds', () => {
     );
   });
 
+  it('mellow the piano towards the treble, as a real one does', async () => {
+    const middle = brightness(await renderHeld('piano', 57)) / 220;
+    const treble = brightness(await renderHeld('piano', 93)) / 1760;
+
+    expect(treble).toBeLessThan(0.75 * middle);
+  });
+
   it('make the pad swell where the lead speaks at once', async () => {
     const earlyShare = samples =>
       peak(between(samples, 0, 0.03)) / peak(samples);

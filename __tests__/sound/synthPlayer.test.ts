@@ -50,20 +50,22 @@ describe('a tone', () => {
     expect(peak(samples)).toBeGreaterThan(0.1);
   });
 
-  it('is unplugged once it has faded', async () => {
-    let unplugged;
+  it('is unplugged only after its end, even if cancelled', async () => {
+    const unpluggedCounts = [];
+
     await renderSound(1, (player, later, context) => {
-      const nodes = Object.getPrototypeOf(context.createGain());
-      player.startTone(lead(440)).release(0.1);
-      later(0.8, () => {
-        const disconnect = jest.spyOn(nodes, 'disconnect');
-        player.startTone(lead(550));
-        unplugged = disconnect.mock.calls.length;
-        disconnect.mockRestore();
-      });
+      const gains = Object.getPrototypeOf(context.createGain());
+      const disconnect = jest.spyOn(gains, 'disconnect');
+      player.startTone(lead(440), 0.5).cancel();
+      for (const seconds of [0.3, 0.8]) {
+        later(seconds, () => {
+          player.startTone(lead(550));
+          unpluggedCounts.push(disconnect.mock.calls.length);
+        });
+      }
     });
 
-    expect(unplugged).toBe(1);
+    expect(unpluggedCounts).toEqual([0, 1]);
   });
 
   it('gives way if it is the quietest of too many', async () => {

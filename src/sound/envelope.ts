@@ -23,10 +23,11 @@ export interface Envelope {
 }
 
 export function envelopeOf(layer: Layer, strike: Strike): Envelope {
-  const { attackSeconds, sustain = 0 } = layer;
+  const { attackSeconds, sustain = 0, levelPerOctave = 1 } = layer;
   const force = strike.velocity / MAX_VELOCITY;
-  const peak = layer.level * force ** layer.velocityPower;
   const octavesUp = Math.log2(strike.hz / MIDDLE_C_HZ);
+  const level = layer.level * levelPerOctave ** Math.max(0, octavesUp);
+  const peak = level * force ** layer.velocityPower;
   const decaySeconds =
     layer.decaySeconds * strike.patch.decayPerOctave ** octavesUp;
   const fadedSeconds = attackSeconds + FADE_TIME_CONSTANTS * decaySeconds;

@@ -1,4 +1,3 @@
-import type { Accent } from '../music/beats';
 import { range } from '../music/numbers';
 import type { SoundId } from '../music/sounds';
 
@@ -13,6 +12,8 @@ export interface Layer {
   detuneCents?: number;
   /** The peak at full velocity, where 1 is full scale. */
   level: number;
+  /** The level is multiplied by this for each octave above middle C. */
+  levelPerOctave?: number;
   /** The level follows velocity raised to this power. */
   velocityPower: number;
   attackSeconds: number;
@@ -41,29 +42,31 @@ function overtonesOf(harmonics: number[]): number[] {
 
 const piano: Patch = {
   releaseSeconds: 0.06,
-  decayPerOctave: 0.65,
+  decayPerOctave: 0.6,
   layers: [
-    // The long, mellow aftersound.
+    // The long, mellow aftersound, which is nearly all of a treble note.
     {
-      harmonics: [1, 0.6, 0.22, 0.16, 0.09, 0.05, 0.02],
-      level: 0.13,
-      velocityPower: 0.9,
-      attackSeconds: 0.005,
-      decaySeconds: 2.4,
+      harmonics: [1, 0.32, 0.07, 0.05, 0.02],
+      level: 0.17,
+      velocityPower: 1.1,
+      attackSeconds: 0.004,
+      decaySeconds: 1.6,
     },
     // The prompt sound. A hammer an eighth along the string mutes harmonic 8.
     {
-      harmonics: [1, 0.85, 0.5, 0.42, 0.3, 0.24, 0.12, 0.02, 0.08, 0.07, 0.05],
-      level: 0.18,
+      harmonics: [0.6, 1, 0.5, 0.45, 0.28, 0.18, 0.14, 0.02, 0.08, 0.06, 0.04],
+      level: 0.2,
+      levelPerOctave: 0.5,
       velocityPower: 1.9,
       attackSeconds: 0.004,
-      decaySeconds: 0.4,
+      decaySeconds: 0.55,
     },
     // The strike. A stiff string's upper partials run sharp.
     {
       harmonics: [0, 0, 0, 0.5, 0.9, 1, 0.7, 0.2, 0.6, 0.6, 0.45, 0.3, 0.2],
       detuneCents: 14,
-      level: 0.12,
+      level: 0.09,
+      levelPerOctave: 0.4,
       velocityPower: 2.6,
       attackSeconds: 0.003,
       decaySeconds: 0.14,
@@ -77,7 +80,7 @@ const ePiano: Patch = {
   layers: [
     // The tine, nearly a sine.
     {
-      harmonics: [1, 0.14, 0.04],
+      harmonics: [1, 0.08, 0.04],
       level: 0.17,
       velocityPower: 1.1,
       attackSeconds: 0.005,
@@ -87,6 +90,7 @@ const ePiano: Patch = {
     {
       harmonics: [0, 1, 0.7, 0.25, 0.14, 0.05],
       level: 0.13,
+      levelPerOctave: 0.6,
       velocityPower: 3,
       attackSeconds: 0.006,
       decaySeconds: 0.45,
@@ -95,10 +99,11 @@ const ePiano: Patch = {
     {
       harmonics: [1, 0.45],
       detuneCents: 3372,
-      level: 0.05,
+      level: 0.06,
+      levelPerOctave: 0.7,
       velocityPower: 1.8,
       attackSeconds: 0.003,
-      decaySeconds: 0.12,
+      decaySeconds: 0.18,
     },
   ],
 };
@@ -121,6 +126,7 @@ const synthLead: Patch = {
       harmonics: overtonesOf(sawtooth(16)),
       detuneCents,
       level: 0.1,
+      levelPerOctave: 0.8,
       velocityPower: 2.2,
       attackSeconds: 0.012,
       decaySeconds: 0.2,
@@ -160,25 +166,4 @@ export const PATCHES: Record<SoundId, Patch> = {
   ePiano,
   synthLead,
   pad,
-};
-
-/** A wood block, over too soon for the microphone to take it for a note. */
-export const CLICK_PATCH: Patch = {
-  releaseSeconds: 0.005,
-  decayPerOctave: 1,
-  layers: [
-    {
-      harmonics: [1, 0.2, 0.25],
-      level: 0.8,
-      velocityPower: 1,
-      attackSeconds: 0.001,
-      decaySeconds: 0.0055,
-    },
-  ],
-};
-
-export const CLICK_TONES: Record<Accent, { hz: number; velocity: number }> = {
-  strong: { hz: 1760, velocity: 127 },
-  medium: { hz: 1480, velocity: 100 },
-  weak: { hz: 1175, velocity: 80 },
 };

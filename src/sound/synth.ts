@@ -1,14 +1,18 @@
 import type { AudioContext, AudioNode } from 'react-native-audio-api';
 import type { Accent } from '../music/beats';
 import type { Sounding, SoundingTone, Tone } from '../services/player';
+import { CLICK_PATCH, CLICK_TONES } from './click';
 import type { Strike } from './envelope';
 import { createMixer } from './mixer';
-import { CLICK_PATCH, CLICK_TONES, PATCHES } from './patches';
+import { PATCHES } from './patches';
 import { startVoice, type Voice } from './voice';
 import { cachedWaves } from './waves';
 
 /** Past this the quietest tone gives way, so sustain cannot overload the phone. */
 export const MAX_TONES = 24;
+
+/** Time for the audio thread to see that a voice has ended. */
+const UNPLUG_DELAY_SECONDS = 0.1;
 
 const SILENCE: SoundingTone = { release() {}, cancel() {} };
 
@@ -25,7 +29,7 @@ export function createSynth(context: AudioContext) {
   function unplugEnded() {
     const { currentTime } = context;
     for (const voice of pluggedIn) {
-      if (voice.endSeconds() >= currentTime) continue;
+      if (voice.endSeconds() + UNPLUG_DELAY_SECONDS > currentTime) continue;
       voice.unplug();
       pluggedIn.delete(voice);
       tones.delete(voice);
@@ -77,7 +81,7 @@ export function createSynth(context: AudioContext) {
     },
 
     silence(): void {
-      pluggedIn.forEach(voice => voice.unplug());
+      pluggedIn.forEach(voice => voice.mute());
       tones.clear();
     },
   };

@@ -110,14 +110,21 @@ export function startVoice(
     endBy(silentSeconds);
   }
 
-  /** Silences it with no fade, and lets its nodes be collected. */
-  function unplug() {
-    endBy(context.currentTime);
-    damper.disconnect();
+  /** Silences it with no fade. */
+  function mute(): void {
+    const { currentTime } = context;
+    damper.gain
+      .cancelScheduledValues(currentTime)
+      .setValueAtTime(0, currentTime);
+    fades.unshift({ fromSeconds: 0, level: 0, timeConstant: CUT_SECONDS });
+    endBy(Math.max(currentTime, startSeconds));
   }
 
   return {
-    unplug,
+    mute,
+
+    /** Only after its end: the phone never frees an oscillator unplugged sooner. */
+    unplug: () => damper.disconnect(),
 
     endSeconds: () => endSeconds,
 
@@ -137,7 +144,7 @@ export function startVoice(
     },
 
     cancel(seconds = context.currentTime): void {
-      if (seconds <= startSeconds) unplug();
+      if (seconds <= startSeconds) mute();
       else fadeOut(seconds, CUT_SECONDS);
     },
   };
