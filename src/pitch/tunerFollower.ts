@@ -19,6 +19,8 @@ const ATTACK_SECONDS = 0.2;
 const FADING_SHARE = 0.9;
 /** A stiff string's overtones lie this near to whole multiples of its pitch. */
 const OVERTONE_SEMITONES = 0.3;
+/** Higher multiples lie so close together that any note would pass for one. */
+const HIGHEST_MULTIPLE = 5;
 
 /** Tells a sound that is only dying away from one that was just played. */
 function createFadeWatch() {
@@ -46,6 +48,7 @@ function createFadeWatch() {
 /** Moves a whole multiple or fraction of `note` back onto it: 52.1 on 40 is 40.1. */
 function foldOnto(note: number, midi: number): number {
   const multiple = Math.round(2 ** (Math.abs(midi - note) / 12));
+  if (multiple > HIGHEST_MULTIPLE) return midi;
   const folded = midi - Math.sign(midi - note) * 12 * Math.log2(multiple);
   return Math.abs(folded - note) < OVERTONE_SEMITONES ? folded : midi;
 }
