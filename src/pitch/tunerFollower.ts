@@ -15,6 +15,8 @@ const ATTACK_FRAMES = 4;
 const ATTACK_LEVEL_RATIO = 2;
 const ATTACK_CONFIDENCE_DROP = 0.12;
 const ATTACK_SECONDS = 0.2;
+/** A note under this confidence is sinking into noise, which shakes it anyway. */
+const CLEAR_CONFIDENCE = 0.95;
 /** Under this share of its loudest, a note is dying away. */
 const FADING_SHARE = 0.9;
 /** A stiff string's overtones lie this near to whole multiples of its pitch. */
@@ -33,7 +35,8 @@ function createFadeWatch() {
       ({ rms, confidence }) =>
         frame.rms > rms * ATTACK_LEVEL_RATIO ||
         frame.rms < rms / ATTACK_LEVEL_RATIO ||
-        frame.confidence < confidence - ATTACK_CONFIDENCE_DROP,
+        (confidence > CLEAR_CONFIDENCE &&
+          frame.confidence < confidence - ATTACK_CONFIDENCE_DROP),
     );
     recent = [...recent, frame].slice(-ATTACK_FRAMES);
     if (isAttack) attackSeconds = frame.seconds;
