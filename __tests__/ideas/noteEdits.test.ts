@@ -42,6 +42,11 @@ describe('adding a note', () => {
     ]);
   });
 
+  it('never replaces a note that fills only part of its cell', () => {
+    const idea = ideaWith([[60, 0, 0.125]]);
+    expect(addNote(idea, { pitch: 60, startBeat: 0 })).toBe('noRoom');
+  });
+
   it('refuses note 2,001', () => {
     const full = ideaWith(eighthNotes(MAX_NOTES));
     expect(addNote(full, { pitch: 40, startBeat: 0 })).toBe('tooManyNotes');

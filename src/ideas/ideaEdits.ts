@@ -46,10 +46,16 @@ export function transposeToKey(idea: Idea, key: Key): Edited {
   return transpose(setKey(idea, key), semitones);
 }
 
+function lastBeatOf(stroke: CurveStroke | undefined): number {
+  return stroke?.at(-1)?.[0] ?? 0;
+}
+
 /** Judged in the middle of the note, where the voice has settled. */
 function wasSungSharp(note: Note, sungCurve: CurveStroke[]): boolean {
   const middle = note.startBeat + note.lengthBeats / 2;
-  const stroke = sungCurve.find(points => (points.at(-1)?.[0] ?? 0) >= middle);
+  if (middle > lastBeatOf(sungCurve.at(-1))) return false;
+
+  const stroke = sungCurve.find(points => lastBeatOf(points) >= middle);
   const point = stroke?.find(([beat]) => beat >= middle);
   return (
     point !== undefined && point[0] < endBeat(note) && point[1] > note.pitch

@@ -22,9 +22,18 @@ export function nextNoteId(idea: Idea): string {
   return String(Math.max(0, ...numbers) + 1);
 }
 
+function startsIn(note: Note, cell: Cell): boolean {
+  return note.pitch === cell.pitch && note.startBeat === cell.startBeat;
+}
+
+function isTaken(idea: Idea, cell: Cell): boolean {
+  return idea.notes.some(note => startsIn(note, cell));
+}
+
 export function addNote(idea: Idea, cell: Cell): Edited {
   const room = MAX_BEATS - cell.startBeat;
   if (room < SIXTEENTH_BEATS) return 'tooManyBeats';
+  if (isTaken(idea, cell)) return 'noRoom';
 
   const added = {
     id: nextNoteId(idea),
@@ -60,14 +69,6 @@ function allBut(notes: NoteEvent[], { id }: NoteEvent): NoteEvent[] {
 
 export function removeNote(idea: Idea, note: NoteEvent): Edited {
   return withNotes(idea, allBut(idea.notes, note));
-}
-
-function startsIn(note: Note, cell: Cell): boolean {
-  return note.pitch === cell.pitch && note.startBeat === cell.startBeat;
-}
-
-function isTaken(idea: Idea, cell: Cell): boolean {
-  return idea.notes.some(note => startsIn(note, cell));
 }
 
 function isAt(note: Note, place: Place): boolean {

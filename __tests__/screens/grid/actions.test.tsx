@@ -74,3 +74,17 @@ it('says so when the file cannot be shared', async () => {
   await tap('Export .mid');
   expect(screen.getByText(/couldn’t be shared/)).toBeOnTheScreen();
 });
+
+it('opens Play with the idea’s key, scale and sound', async () => {
+  await openGrid({ ...tune, keyRoot: 9, scaleId: 'minor', soundId: 'ePiano' });
+  await tap('Open in Play');
+  expect(screen.getByRole('tab', { name: 'Play' })).toBeSelected();
+  expect(screen.getByText('A minor')).toBeOnTheScreen();
+  expect(screen.getByText('E-Piano')).toBeOnTheScreen();
+});
+
+it('leads a free user to Upgrade when Play would need a Pro scale', async () => {
+  await openGrid({ ...tune, scaleId: 'dorian' });
+  await tap('Open in Play, needs Pro');
+  expect(screen.getByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
+});

@@ -17,6 +17,8 @@ const CORNER = 8;
 const LABEL_INSET = 7;
 /** The room that the grip takes at the end of a selected note. */
 const GRIP_ROOM = 12;
+/** Wide enough for both a name and the grip. */
+const ROOMY_NOTE_WIDTH = 48;
 
 function drawRounded(canvas: SkCanvas, rect: Box, paint: SkPaint) {
   'worklet';
@@ -69,7 +71,7 @@ function drawName(canvas: SkCanvas, paper: Paper, pitch: number, room: Box) {
   const { lettering, paints } = paper;
   const left = Math.max(room.x, GUTTER_WIDTH);
   const spare = room.x + room.width - left - lettering.labels[pitch].width;
-  if (spare < 4) return;
+  if (spare < 2) return;
   const x = left + Math.min(LABEL_INSET, spare / 2);
   drawLabel(
     canvas,
@@ -103,12 +105,10 @@ export function drawSelectedNote(
   const face = faceOf(view, note);
   drawRounded(canvas, face, paints.note);
   drawRounded(canvas, face, paints.ring);
-  drawName(canvas, paper, note.pitch, {
-    ...face,
-    width: face.width - GRIP_ROOM,
-  });
 
-  const inside = face.width >= 3 * GRIP_ROOM;
+  const inside = face.width >= ROOMY_NOTE_WIDTH;
+  const width = inside ? face.width - GRIP_ROOM : face.width;
+  drawName(canvas, paper, note.pitch, { ...face, width });
   const grip = {
     x: face.x + face.width + (inside ? -10 : 6),
     y: face.y + face.height / 4,

@@ -27,6 +27,8 @@ export function useTaps(
   { onSelect, onAdd, onHear, onSeek }: TapHandlers,
 ) {
   const lastTarget = useSharedValue<Target | null>(null);
+  // The first of two taps decides, since it may set the view moving.
+  const firstOfTwo = useSharedValue<Target | null>(null);
 
   const everyTap = useTapGesture({
     testID: 'roll-tap',
@@ -46,9 +48,13 @@ export function useTaps(
     numberOfTaps: 2,
     maxDelay: DOUBLE_TAP_MS,
     maxDistance: DOUBLE_TAP_SLOP,
+    onBegin: point => {
+      'worklet';
+      firstOfTwo.set(targetAt(viewOf(camera), notes.get(), point));
+    },
     onActivate: () => {
       'worklet';
-      const target = lastTarget.get();
+      const target = firstOfTwo.get();
       if (target?.kind === 'empty') scheduleOnRN(onAdd, target.cell);
     },
   });
