@@ -7,6 +7,19 @@ import { correlation, sum } from './statistics';
 type HeldPitch = Pick<Note, 'pitch' | 'lengthBeats'>;
 
 const PITCH_CLASSES = range(0, 11);
+
+/**
+ * How much of a tune each semitone above the tonic fills, if its scale has it.
+ * Tunes dwell on the tonic chord, and pass quickly over the seventh.
+ */
+const DEGREE_WEIGHTS = [2, 1, 1.3, 1.6, 1.6, 1, 1, 2, 0.7, 1, 0.7, 0.7];
+
+/** Nudges to the correlation: tunes tend to open on the tonic chord, end on the tonic, and be major. */
+const OPENING_BONUS = 0.1;
+const ENDING_BONUS = 0.05;
+const MAJOR_BONUS = 0.05;
+
+/** Commonest first, which settles a tie. */
 const MODES: ScaleId[] = [
   'mixolydian',
   'dorian',
@@ -16,13 +29,19 @@ const MODES: ScaleId[] = [
   'melodicMinor',
 ];
 
-/** How much of a tune each semitone above the tonic is expected to fill. */
 function profileOf(scaleId: ScaleId): number[] {
-  const weights = [5, 3, 3.5, 4.5, 4.5, 3.5, 3, 4.5, 3, 3.2, 3, 3];
   const { intervals } = SCALES[scaleId];
-  return weights.map((weight, step) =>
-    intervals.includes(step) ? weight : 1.5,
+  return DEGREE_WEIGHTS.map((weight, semitones) =>
+    intervals.includes(semitones) ? weight : 0,
   );
+}
+
+/** Beats on each pitch class. The root keeps one long note from deciding the key. */
+function histogramOf(notes: readonly HeldPitch[]): number[] {
+  const beats = PITCH_CLASSES.map(() => 0);
+  for (const note of notes)
+    beats[pitchClass(note.pitch)] += Math.sqrt(note.lengthBeats);
+  return beats;
 }
 
 /** Every key of these scales, the best match for the notes first. */
@@ -30,23 +49,34 @@ export function rankKeys(
   notes: readonly HeldPitch[],
   scaleIds: readonly ScaleId[] = ['major', 'minor'],
 ): Key[] {
-  const held = PITCH_CLASSES.map(() => 0);
-  for (const note of notes) held[pitchClass(note.pitch)] += note.lengthBeats;
+  const histogram = histogramOf(notes);
+  const opening = notes.at(0)?.pitch ?? 0;
+  const ending = notes.at(-1)?.pitch ?? 0;
+
+  function matchesIn(scaleId: ScaleId) {
+    const profile = profileOf(scaleId);
+    return PITCH_CLASSES.map(keyRoot => {
+      const fromTonic = [
+        ...histogram.slice(keyRoot),
+        ...histogram.slice(0, keyRoot),
+      ];
+      const opensOnChord = profile[pitchClass(opening - keyRoot)] > 1;
+      const match =
+        correlation(fromTonic, profile) +
+        (opensOnChord ? OPENING_BONUS : 0) +
+        (pitchClass(ending) === keyRoot ? ENDING_BONUS : 0) +
+        (scaleId === 'major' ? MAJOR_BONUS : 0);
+      return { key: { keyRoot, scaleId }, match };
+    });
+  }
+
   return scaleIds
-    .flatMap(scaleId =>
-      PITCH_CLASSES.map(keyRoot => ({
-        key: { keyRoot, scaleId },
-        match: correlation(
-          [...held.slice(keyRoot), ...held.slice(0, keyRoot)],
-          profileOf(scaleId),
-        ),
-      })),
-    )
+    .flatMap(matchesIn)
     .sort((a, b) => b.match - a.match)
     .map(({ key }) => key);
 }
 
-/** A mode on the same tonic that holds more of the notes than `key` does. */
+/** A mode on the same tonic that takes in most of what `key` leaves out. */
 export function suggestMode(notes: readonly HeldPitch[], key: Key): Key | null {
   const beatsOutside = (candidate: Key) =>
     sum(
@@ -54,8 +84,8 @@ export function suggestMode(notes: readonly HeldPitch[], key: Key): Key | null {
         .filter(note => !isInScale(note.pitch, candidate))
         .map(note => note.lengthBeats),
     );
-  const [best] = MODES.map(scaleId => ({ keyRoot: key.keyRoot, scaleId })).sort(
-    (a, b) => beatsOutside(a) - beatsOutside(b),
-  );
-  return beatsOutside(best) < beatsOutside(key) / 2 ? best : null;
+  const [best] = MODES.map(scaleId => ({ keyRoot: key.keyRoot, scaleId }))
+    .map(mode => ({ mode, outside: beatsOutside(mode) }))
+    .sort((a, b) => a.outside - b.outside);
+  return best.outside < beatsOutside(key) / 2 ? best.mode : null;
 }

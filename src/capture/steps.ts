@@ -6,10 +6,10 @@ const REACH_LEVELS = 1.5 * LEVELS_PER_SEMITONE;
 
 /**
  * Fits flat steps to a pitch curve (Viterbi) and returns where each starts.
- * A reading costs its distance from its step in semitones, and starting a step
- * at a reading costs that reading's price.
+ * A reading costs its distance from its step in semitones, and each new step
+ * costs `price`, so a wobble is cheaper to bear than to follow.
  */
-export function fitSteps(pitches: number[], prices: number[]): number[] {
+export function fitSteps(pitches: number[], price: number): number[] {
   const costs = new Float64Array(LEVEL_COUNT);
   const starts = new Int32Array(LEVEL_COUNT);
   const bestStarts = new Int32Array(pitches.length);
@@ -21,7 +21,7 @@ export function fitSteps(pitches: number[], prices: number[]): number[] {
     const sung = pitches[i] * LEVELS_PER_SEMITONE;
     const lowest = Math.round(sung) - REACH_LEVELS;
     const highest = lowest + 2 * REACH_LEVELS;
-    const costOfChange = bestCost + prices[i] * LEVELS_PER_SEMITONE;
+    const costOfChange = bestCost + price * LEVELS_PER_SEMITONE;
     bestCost = Infinity;
     for (let level = lowest; level <= highest; level++) {
       let cost = costs[level];

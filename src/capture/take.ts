@@ -1,71 +1,55 @@
 import type { Melody } from '../ideas/idea';
-import { secondsToBeats, SIXTEENTH_BEATS, type TimeSig } from '../music/beats';
-import { createPitchTracker, type PitchReading } from '../pitch/pitchTracker';
+import {
+  createPitchTracker,
+  HOP_SECONDS,
+  type PitchReading,
+} from '../pitch/pitchTracker';
 import { detectedConfidence } from './confidence';
 import { rankKeys } from './key';
-import { median } from './statistics';
-import { findSungNotes, type SungNote } from './sungNotes';
+import { quantise } from './quantise';
+import { sungCurve } from './sungCurve';
+import { notesOfSyllable, type SungNote } from './sungNotes';
+import { findSyllables } from './syllables';
+import { findTiming, timingAfter, type CountIn } from './tempo';
+import { tuningOffset } from './tuning';
+import { keepVoice, type VoicedReading } from './voice';
 
-const MIN_TAKE_SECONDS = 1;
+export type { CountIn };
 
-export interface CountIn {
-  /** Beat 0, counted from the first sample. */
-  endSeconds: number;
-  /** In quarter notes. */
-  bpm: number;
-  timeSig: TimeSig;
-}
+/** One second, less a hop so that rounding cannot refuse a take of exactly that. */
+const MIN_TAKE_SECONDS = 1 - HOP_SECONDS;
 
 export interface TakeResult {
   sung: SungNote[];
   melody: Melody | null;
 }
 
-function medianBpm(sung: SungNote[]): number {
-  const gaps = sung
-    .slice(1)
-    .map((note, index) => note.onsetSeconds - sung[index].onsetSeconds);
-  let bpm = gaps.length > 0 ? 60 / median(gaps) : 100;
-  while (bpm > 180) bpm /= 2;
-  while (bpm < 60) bpm *= 2;
-  return Math.round(bpm);
-}
-
-function writeMelody(sung: SungNote[], countIn?: CountIn): Melody {
-  const bpm = countIn?.bpm ?? medianBpm(sung);
-  const zero = countIn?.endSeconds ?? sung[0].onsetSeconds;
-  const beatAt = (seconds: number) =>
-    Math.round(secondsToBeats(seconds - zero, bpm) / SIXTEENTH_BEATS) *
-    SIXTEENTH_BEATS;
-  let end = 0;
-  const notes = sung.map(note => {
-    const startBeat = Math.max(end, beatAt(note.onsetSeconds));
-    end = Math.max(startBeat + SIXTEENTH_BEATS, beatAt(note.offsetSeconds));
-    return {
-      pitch: Math.round(note.midi),
-      startBeat,
-      lengthBeats: end - startBeat,
-      velocity: 100,
-    };
-  });
+function writeMelody(
+  voice: VoicedReading[],
+  sung: SungNote[],
+  countIn?: CountIn,
+): Melody {
+  const onsets = sung.map(note => note.onsetSeconds);
+  const timing = countIn ? timingAfter(countIn, onsets) : findTiming(onsets);
+  const offset = tuningOffset(sung);
+  const notes = quantise(sung, timing, offset);
   return {
     ...rankKeys(notes)[0],
-    bpm,
+    bpm: timing.bpm,
     timeSig: countIn?.timeSig ?? '4/4',
     notes,
-    sungCurve: [],
-    detectedConfidence: detectedConfidence(sung),
+    sungCurve: sungCurve(voice, sung, notes, offset),
+    detectedConfidence: detectedConfidence(sung, offset),
   };
 }
 
-/** One recording. It keeps pitch readings as samples arrive, and no audio. */
-export function createTake({
-  a4Hz,
-  countIn,
-}: {
+interface Needs {
   a4Hz: number;
   countIn?: CountIn;
-}) {
+}
+
+/** One recording. It keeps pitch readings as samples arrive, and no audio. */
+export function createTake({ a4Hz, countIn }: Needs) {
   const tracker = createPitchTracker({ a4Hz });
   const startSeconds = countIn?.endSeconds ?? 0;
   const readings: PitchReading[] = [];
@@ -83,14 +67,13 @@ export function createTake({
     },
 
     finish(): TakeResult {
-      const sung =
-        seconds - startSeconds < MIN_TAKE_SECONDS
-          ? []
-          : findSungNotes(readings);
-      return {
-        sung,
-        melody: sung.length > 0 ? writeMelody(sung, countIn) : null,
-      };
+      if (seconds - startSeconds < MIN_TAKE_SECONDS) {
+        return { sung: [], melody: null };
+      }
+      const voice = keepVoice(readings, a4Hz);
+      const sung = findSyllables(voice).flatMap(notesOfSyllable);
+      const melody = sung.length > 0 ? writeMelody(voice, sung, countIn) : null;
+      return { sung, melody };
     },
   };
 }

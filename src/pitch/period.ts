@@ -15,8 +15,12 @@ const PROMISING_SHARE = 0.6;
 /** A longer period must fit this much better to win, as its multiples all fit. */
 const CLEARLY_BETTER_RATIO = 0.5;
 const CLEARLY_BETTER_MARGIN = 0.02;
-/** A period shorter than this is timed over several cycles, to stay within a cent. */
-const PRECISE_LAG = 48;
+/** An overtone loud enough to pass for the pitch is among the first few. */
+const HIGHEST_OVERTONE = 8;
+/** A dip shallower than this may be chance, so it does not shorten the search. */
+const CHANCE_APERIODICITY = 0.5;
+/** A period under this share of the frame is timed over several cycles, for precision. */
+const PRECISE_SHARE = 1 / 24;
 
 export interface Period {
   /** Fractional, in samples. */
@@ -94,11 +98,12 @@ export function createPeriodFinder(
     const glanceStride = Math.ceil((frame.length - maxLag / 2) / GLANCE_PAIRS);
     let best: Period | null = null;
     let toBeat = 1;
+    let lastLag = maxLag;
     let before = 0;
     let here = difference(frame, step, glanceStride);
     let total = 0;
 
-    for (let lag = step; lag <= maxLag + step && toBeat > 0; lag += step) {
+    for (let lag = step; lag <= lastLag + step && toBeat > 0; lag += step) {
       const after = difference(frame, lag + step, glanceStride);
       total += here;
       const isDip = here < before && here <= after;
@@ -108,6 +113,9 @@ export function createPeriodFinder(
           best = { lag: dip.lag, aperiodicity: dip.depth / unrelated };
           toBeat =
             best.aperiodicity * CLEARLY_BETTER_RATIO - CLEARLY_BETTER_MARGIN;
+          if (best.aperiodicity < CHANCE_APERIODICITY) {
+            lastLag = Math.min(maxLag, HIGHEST_OVERTONE * best.lag);
+          }
         }
       }
       before = here;
@@ -117,7 +125,7 @@ export function createPeriodFinder(
   }
 
   function sharpen(frame: Float32Array, period: Period): Period {
-    const cycles = Math.ceil(PRECISE_LAG / period.lag);
+    const cycles = Math.ceil((PRECISE_SHARE * frame.length) / period.lag);
     if (cycles === 1) return period;
     const dip = bottomNear(frame, Math.round(cycles * period.lag), step);
     return dip ? { ...period, lag: dip.lag / cycles } : period;

@@ -5,6 +5,9 @@ import { createPeriodFinder, power, searchStep } from './period';
 /** Anything quieter is the room and the microphone's own hiss. */
 export const SILENCE_RMS = 0.001;
 
+/** The time from one reading of a voice to the next. */
+export const HOP_SECONDS = 512 / 44100;
+
 export interface PitchReading {
   /** The middle of the frame, counted from the first sample. */
   seconds: number;
@@ -16,18 +19,17 @@ export interface PitchReading {
 }
 
 const VOICE = {
-  /** 2048 and 512 samples at 44.1 kHz, and as long at any other rate. */
+  /** 2048 samples at 44.1 kHz, and as long at any other rate. */
   windowSeconds: 2048 / 44100,
-  hopSeconds: 512 / 44100,
+  hopSeconds: HOP_SECONDS,
   /** From under a bass's E2 to over a whistled C7. A window must hold two periods. */
   minHz: 70,
   maxHz: 2300,
   /** Breath and consonants fall under this; a voice in a noisy room stays over it. */
-  minConfidence: 0.7,
+  minConfidence: 0.8,
+  /** Overtones above this blur the period more than they mark it. */
+  overtonesHz: 1200,
 };
-
-/** Overtones above this blur the period more than they mark it. */
-const OVERTONES_HZ = 1200;
 
 export type PitchTrackerOptions = { a4Hz: number } & Partial<typeof VOICE>;
 
@@ -39,7 +41,7 @@ function trackAtRate(
   const { a4Hz, minHz, maxHz, minConfidence } = options;
   const size = Math.round(options.windowSeconds * sampleRate);
   const hop = Math.round(options.hopSeconds * sampleRate);
-  const bandPass = createBandPass(minHz, OVERTONES_HZ, sampleRate);
+  const bandPass = createBandPass(minHz, options.overtonesHz, sampleRate);
   const findPeriod = createPeriodFinder(minHz, maxHz, sampleRate);
   const raw = new Float32Array(size);
   const filtered = new Float32Array(size);

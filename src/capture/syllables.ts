@@ -1,0 +1,64 @@
+import type { VoicedReading } from './voice';
+
+/** A voice can lose its pitch for two readings without having stopped. */
+const LONGEST_DROPOUT_SECONDS = 0.04;
+/** A new syllable dips 6 dB or more; a held note's own tremor stays under that. */
+const DIP_RATIO = 2;
+/** The voice falls into a dip, and climbs out, within about 90 ms. */
+const DIP_READINGS = 8;
+/** A syllable starts once it is within 8 dB of the peak of its first 140 ms. */
+const ATTACK_SHARE = 0.4;
+const ATTACK_READINGS = 12;
+
+function splitAt(
+  readings: VoicedReading[],
+  starts: number[],
+): VoicedReading[][] {
+  return starts.map((start, index) => readings.slice(start, starts[index + 1]));
+}
+
+function splitAtSilences(voice: VoicedReading[]): VoicedReading[][] {
+  const starts = [];
+  for (let i = 0; i < voice.length; i++) {
+    if (
+      i === 0 ||
+      voice[i].seconds - voice[i - 1].seconds > LONGEST_DROPOUT_SECONDS
+    ) {
+      starts.push(i);
+    }
+  }
+  return splitAt(voice, starts);
+}
+
+/** Whether the level soon climbs well over `bottom` on one side, never sinking under it. */
+function climbs(phrase: VoicedReading[], bottom: number, side: -1 | 1) {
+  const { rms } = phrase[bottom];
+  for (let distance = 1; distance <= DIP_READINGS; distance++) {
+    const near = phrase[bottom + side * distance];
+    if (!near || near.rms < rms) return false;
+    if (near.rms >= DIP_RATIO * rms) return true;
+  }
+  return false;
+}
+
+function splitAtDips(phrase: VoicedReading[]): VoicedReading[][] {
+  const starts = [0];
+  for (let i = 1; i < phrase.length; i++) {
+    if (climbs(phrase, i, 1) && climbs(phrase, i, -1)) starts.push(i);
+  }
+  return splitAt(phrase, starts);
+}
+
+function fromAttack(syllable: VoicedReading[]): VoicedReading[] {
+  const peak = Math.max(
+    ...syllable.slice(0, ATTACK_READINGS).map(({ rms }) => rms),
+  );
+  return syllable.slice(
+    syllable.findIndex(({ rms }) => rms >= ATTACK_SHARE * peak),
+  );
+}
+
+/** Cuts the voice wherever it starts afresh, which tells repeated notes apart. */
+export function findSyllables(voice: VoicedReading[]): VoicedReading[][] {
+  return splitAtSilences(voice).flatMap(splitAtDips).map(fromAttack);
+}
