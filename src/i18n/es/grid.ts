@@ -7,7 +7,7 @@ export default {
   redo: 'Rehacer',
   loop: 'Repetir',
   click: 'Claqueta',
-  rename: 'Cambiar nombre',
+  rename: 'Renombrar',
   saveToLibrary: 'Guardar en Biblioteca',
   inLibrary: 'En la Biblioteca',
   export: 'Exportar .mid',
@@ -40,7 +40,7 @@ export default {
       less: 'Bajar un semitono',
       more: 'Subir un semitono',
     },
-    position: { name: 'Posición', less: 'Adelantar', more: 'Retrasar' },
+    position: { name: 'Posición', less: 'Mover antes', more: 'Mover después' },
     length: { name: 'Duración', less: 'Acortar', more: 'Alargar' },
   },
   menu: {
@@ -58,7 +58,7 @@ export default {
     transposeBody:
       'Lleva la melodía de {{from}} a {{to}}, o conserva las notas y cambia solo la tonalidad.',
     transpose: 'Transportar',
-    keepNotes: 'Conservar',
+    keepNotes: 'Conservar notas',
   },
   tempo: {
     title: 'Tempo y compás',
@@ -74,7 +74,7 @@ export default {
     pitchOutOfRange: 'Eso dejaría una nota fuera del rango MIDI.',
     bpmOutOfRange: 'El tempo va de {{slowest}} a {{fastest}} BPM.',
     noteTooShort: 'Esta nota es demasiado corta para acortarla o dividirla.',
-    noRoom: 'Hay otra nota de la misma altura en medio.',
+    noRoom: 'Hay otra nota de la misma altura en ese lugar.',
     nothingToMerge: 'No hay una nota posterior con la que unirla.',
     emptyTitle: 'Ponle un título a la idea.',
     titleTooLong: 'El título admite hasta {{characters}} caracteres.',
