@@ -16,6 +16,8 @@ const INSTRUMENTS = {
   /** A piano's whole range, and a little more. */
   minHz: 26,
   maxHz: 4400,
+  /** Twice as high as for a voice, so that a violin or a flute stands clear of the room. */
+  overtonesHz: 2400,
 };
 
 export interface TunerReading {

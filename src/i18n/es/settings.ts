@@ -27,7 +27,7 @@ export default {
     en: 'English',
     es: 'Español',
   },
-  offline: 'Funciona sin conexión. Tus ideas se quedan en este teléfono.',
+  offline: 'Funciona sin conexión.\nTus ideas se quedan en este teléfono.',
   about: {
     title: 'Información y licencias',
     version: 'Versión {{version}}',
