@@ -25,7 +25,7 @@ export function detectedConfidence(
       );
       const pitch = midi - offsetSemitones;
       const towardsHalfway = 2 * Math.abs(pitch - Math.round(pitch));
-      return clarity * (1 - towardsHalfway ** 2);
+      return clarity * (1 - towardsHalfway);
     }),
   );
 }

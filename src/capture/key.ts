@@ -12,12 +12,16 @@ const PITCH_CLASSES = range(0, 11);
  * How much of a tune each semitone above the tonic fills, if its scale has it.
  * Tunes dwell on the tonic chord, and pass quickly over the seventh.
  */
-const DEGREE_WEIGHTS = [2, 1, 1.3, 1.6, 1.6, 1, 1, 2, 0.7, 1, 0.7, 0.7];
+const DEGREE_WEIGHTS = [2, 1, 1.2, 1.6, 1.6, 1, 1, 2, 0.7, 1, 0.7, 0.7];
 
 /** Nudges to the correlation: tunes tend to open on the tonic chord, end on the tonic, and be major. */
-const OPENING_BONUS = 0.1;
+const OPENING_BONUS = 0.05;
 const ENDING_BONUS = 0.05;
-const MAJOR_BONUS = 0.05;
+const MAJOR_BONUS = 0.08;
+
+/** A tune sets out its key in its first notes, and may wander later. */
+const OPENING_NOTES = 8;
+const OPENING_WEIGHT = 3;
 
 /** Commonest first, which settles a tie. */
 const MODES: ScaleId[] = [
@@ -36,12 +40,14 @@ function profileOf(scaleId: ScaleId): number[] {
   );
 }
 
-/** Beats on each pitch class. The root keeps one long note from deciding the key. */
+/** Time on each pitch class. The roots keep one long or repeated note from deciding the key. */
 function histogramOf(notes: readonly HeldPitch[]): number[] {
-  const beats = PITCH_CLASSES.map(() => 0);
-  for (const note of notes)
-    beats[pitchClass(note.pitch)] += Math.sqrt(note.lengthBeats);
-  return beats;
+  const weights = PITCH_CLASSES.map(() => 0);
+  notes.forEach(({ pitch, lengthBeats }, index) => {
+    const emphasis = index < OPENING_NOTES ? OPENING_WEIGHT : 1;
+    weights[pitchClass(pitch)] += emphasis * Math.sqrt(lengthBeats);
+  });
+  return weights.map(Math.sqrt);
 }
 
 /** Every key of these scales, the best match for the notes first. */

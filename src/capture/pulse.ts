@@ -4,9 +4,9 @@
  */
 
 /** How far an untrained singer's onsets scatter around the beat. */
-const JITTER_SECONDS = 0.03;
+const JITTER_SECONDS = 0.027;
 /** In one second, the tempo may wander by this share, and the grid slip this far. */
-const TEMPO_WANDER = 0.008;
+const TEMPO_WANDER = 0.012;
 const SLIP_SECONDS = 0.01;
 
 export interface Pulse {

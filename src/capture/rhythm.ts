@@ -5,15 +5,15 @@
 import { followPulse, type Pulse } from './pulse';
 
 /** How often tunes start a note on each sixteenth of a beat: "one e and a". */
-const USUAL_CHANCES = [0.85, 0.06, 0.45, 0.12];
+const USUAL_CHANCES = [0.85, 0.03, 0.45, 0.06];
 /** A tune's own habits outweigh the usual ones after this many beats. */
-const HABIT_BEATS = 4;
+const HABIT_BEATS = 3;
 /** A count is dropped when it is this much less likely than the best, in nats. */
 const HOPELESS_COST = 12;
 /** Many tempos fit the first few notes; after those, a handful of counts will do. */
 const OPENING_NOTES = 16;
-const OPENING_COUNTS = 48;
-const LATER_COUNTS = 5;
+const OPENING_COUNTS = 30;
+const LATER_COUNTS = 3;
 
 export interface Count {
   pulse: Pulse;
