@@ -8,6 +8,8 @@ import { followPulse, type Pulse } from './pulse';
 const USUAL_CHANCES = [0.85, 0.03, 0.45, 0.06];
 /** A tune's own habits outweigh the usual ones after this many beats. */
 const HABIT_BEATS = 3;
+/** Tunes repeat themselves, so an odd rhythm is less odd than its chances say. */
+const ODDNESS_WEIGHT = 0.7;
 /** A count is dropped when it is this much less likely than the best, in nats. */
 const HOPELESS_COST = 12;
 /** Many tempos fit the first few notes; after those, a handful of counts will do. */
@@ -51,7 +53,7 @@ function oddness(count: Count, position: number): number {
       (beats + HABIT_BEATS);
     likelihood *= at === position ? chance : 1 - chance;
   }
-  return -Math.log(likelihood);
+  return -ODDNESS_WEIGHT * Math.log(likelihood);
 }
 
 function extend(count: Count, sixteenths: number, onsetSeconds: number): Count {
