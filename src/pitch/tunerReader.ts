@@ -16,8 +16,8 @@ const INSTRUMENTS = {
   /** A piano's whole range, and a little more. */
   minHz: 26,
   maxHz: 4400,
-  /** Twice as high as for a voice, so that a violin or a flute stands clear of the room. */
-  overtonesHz: 2400,
+  /** Any lower, and high notes sink into rumble; any higher, and hiss shakes low ones. */
+  overtonesHz: 1600,
 };
 
 export interface TunerReading {
