@@ -7,6 +7,7 @@ const LOUD_SECOND = { harmonics: [0.25, 1, 0.2] };
 it.each([
   ['a firm voice', SCALE, { rms: 0.1, noiseRms: 0.0005 }],
   ['a soft voice', SCALE, { rms: 0.007, noiseRms: 0.0005 }],
+  ['a very soft voice', SCALE, { rms: 0.0015 }],
   ['repeats joined by 10 dB dips', [60, 60, 60, 60], { dipDb: 10 }],
   [
     'repeats joined by brief dips',

@@ -5,8 +5,8 @@ import type { SungNote } from './sungNotes';
 /** Under this, the grid suggests checking the notes. */
 export const LOW_CONFIDENCE = 0.5;
 
-/** A reading this unsure is as much noise as voice. */
-const MURKY_READING = 0.7;
+/** A take keeps readings down to this confidence, for a hoarse voice or a loud street. */
+export const MURKY_READING = 0.7;
 
 /**
  * From 0 to 1. A note is trusted when its pitch was clear and it lies near a

@@ -5,6 +5,10 @@
 
 /** How far an untrained singer's onsets scatter around the beat. */
 const JITTER_SECONDS = 0.027;
+/** The singer's own scatter replaces that over about this many notes. */
+const LEARNING_NOTES = 8;
+/** Onsets are never surer than this, as they are read once a hop. */
+const LEAST_JITTER_SECONDS = 0.012;
 /** In one second, the tempo may wander by this share, and the grid slip this far. */
 const TEMPO_WANDER = 0.012;
 const SLIP_SECONDS = 0.01;
@@ -17,6 +21,8 @@ export interface Pulse {
   timeDoubt: number;
   speedDoubt: number;
   sharedDoubt: number;
+  /** The variance of this singer's onsets. */
+  scatter: number;
 }
 
 /** `spread` is the share by which the tempo may be wrong. */
@@ -31,6 +37,7 @@ export function startPulse(
     timeDoubt: JITTER_SECONDS ** 2,
     speedDoubt: (spread * sixteenthSeconds) ** 2,
     sharedDoubt: 0,
+    scatter: JITTER_SECONDS ** 2,
   };
 }
 
@@ -53,9 +60,13 @@ export function followPulse(
     elapsed * SLIP_SECONDS ** 2;
 
   const late = onsetSeconds - pulse.seconds - elapsed;
-  const variance = timeDoubt + JITTER_SECONDS ** 2;
+  const variance = timeDoubt + pulse.scatter;
   const timeGain = timeDoubt / variance;
   const speedGain = sharedDoubt / variance;
+  const scatterNow = Math.max(
+    LEAST_JITTER_SECONDS ** 2,
+    late ** 2 * (1 - timeGain),
+  );
   return {
     surprise: (late ** 2 / variance + Math.log(variance)) / 2,
     pulse: {
@@ -64,6 +75,7 @@ export function followPulse(
       timeDoubt: timeDoubt * (1 - timeGain),
       speedDoubt: speedDoubt - speedGain * sharedDoubt,
       sharedDoubt: sharedDoubt * (1 - timeGain),
+      scatter: pulse.scatter + (scatterNow - pulse.scatter) / LEARNING_NOTES,
     },
   };
 }

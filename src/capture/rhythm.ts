@@ -9,13 +9,13 @@ const USUAL_CHANCES = [0.85, 0.03, 0.45, 0.06];
 /** A tune's own habits outweigh the usual ones after this many beats. */
 const HABIT_BEATS = 3;
 /** Tunes repeat themselves, so an odd rhythm is less odd than its chances say. */
-const ODDNESS_WEIGHT = 0.7;
+const ODDNESS_WEIGHT = 0.8;
 /** A count is dropped when it is this much less likely than the best, in nats. */
 const HOPELESS_COST = 12;
 /** Many tempos fit the first few notes; after those, a handful of counts will do. */
 const OPENING_NOTES = 16;
 const OPENING_COUNTS = 30;
-const LATER_COUNTS = 3;
+const LATER_COUNTS = 5;
 
 export interface Count {
   pulse: Pulse;

@@ -8,7 +8,10 @@ const NOTE_READINGS = 7;
 /** A lone note of 80 ms gives fewer readings, as its edges are too blurred to read. */
 const SYLLABLE_READINGS = 5;
 /** More than a swing of wide vibrato costs, and less than a quick semitone. */
-const STEP_PRICE = 4.5;
+const STEP_PRICE = 4;
+/** A syllable under 0.6 s is seldom more than one note, so a step costs more there. */
+const SHORT_SYLLABLE_READINGS = 52;
+const SHORT_SYLLABLE_STEP_PRICE = 5.5;
 /** Steps closer than this are one note drifting; a sung semitone is wider. */
 const SAME_NOTE_SEMITONES = 0.75;
 /** A scoop into a note, or a fall off its end, is over in 140 ms… */
@@ -16,7 +19,7 @@ const SLIDE_READINGS = 12;
 /** …and is short beside the note, unlike one of a quick run. */
 const SLIDE_SHARE = 0.5;
 /** Listeners hear the next note start before the voice is halfway there. */
-const GLIDE_SHARE = 0.4;
+const GLIDE_SHARE = 0.3;
 
 /** A note before quantising, timed from the take's first sample. */
 export interface SungNote {
@@ -75,7 +78,9 @@ function withoutSlides(steps: Step[]): Step[] {
 
 /** The pitches that the voice settles on. One that never settles is one note. */
 function settledSteps(pitches: number[]): Step[] {
-  const fitted = fitSteps(pitches, STEP_PRICE).map((start, index, starts) =>
+  const isShort = pitches.length < SHORT_SYLLABLE_READINGS;
+  const price = isShort ? SHORT_SYLLABLE_STEP_PRICE : STEP_PRICE;
+  const fitted = fitSteps(pitches, price).map((start, index, starts) =>
     stepOver(pitches, start, starts[index + 1]),
   );
   const held = joinDrifts(fitted, pitches).filter(

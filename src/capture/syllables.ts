@@ -10,6 +10,11 @@ const DIP_READINGS = 8;
 const ATTACK_SHARE = 0.4;
 const ATTACK_READINGS = 12;
 
+/** How much clear voice a reading holds. A consonant is loud, but has little. */
+function levelOf({ rms, confidence }: VoicedReading): number {
+  return rms * confidence * confidence;
+}
+
 function splitAt(
   readings: VoicedReading[],
   starts: number[],
@@ -31,30 +36,29 @@ function splitAtSilences(voice: VoicedReading[]): VoicedReading[][] {
 }
 
 /** Whether the level soon climbs well over `bottom` on one side, never sinking under it. */
-function climbs(phrase: VoicedReading[], bottom: number, side: -1 | 1) {
-  const { rms } = phrase[bottom];
+function climbs(levels: number[], bottom: number, side: -1 | 1) {
+  const lowest = levels[bottom];
   for (let distance = 1; distance <= DIP_READINGS; distance++) {
-    const near = phrase[bottom + side * distance];
-    if (!near || near.rms < rms) return false;
-    if (near.rms >= DIP_RATIO * rms) return true;
+    const near = levels[bottom + side * distance] ?? 0;
+    if (near < lowest) return false;
+    if (near >= DIP_RATIO * lowest) return true;
   }
   return false;
 }
 
 function splitAtDips(phrase: VoicedReading[]): VoicedReading[][] {
+  const levels = phrase.map(levelOf);
   const starts = [0];
   for (let i = 1; i < phrase.length; i++) {
-    if (climbs(phrase, i, 1) && climbs(phrase, i, -1)) starts.push(i);
+    if (climbs(levels, i, 1) && climbs(levels, i, -1)) starts.push(i);
   }
   return splitAt(phrase, starts);
 }
 
 function fromAttack(syllable: VoicedReading[]): VoicedReading[] {
-  const peak = Math.max(
-    ...syllable.slice(0, ATTACK_READINGS).map(({ rms }) => rms),
-  );
+  const peak = Math.max(...syllable.slice(0, ATTACK_READINGS).map(levelOf));
   return syllable.slice(
-    syllable.findIndex(({ rms }) => rms >= ATTACK_SHARE * peak),
+    syllable.findIndex(reading => levelOf(reading) >= ATTACK_SHARE * peak),
   );
 }
 

@@ -2,9 +2,10 @@ import type { Melody } from '../ideas/idea';
 import {
   createPitchTracker,
   HOP_SECONDS,
+  SILENCE_RMS,
   type PitchReading,
 } from '../pitch/pitchTracker';
-import { detectedConfidence } from './confidence';
+import { detectedConfidence, MURKY_READING } from './confidence';
 import { rankKeys } from './key';
 import { quantise } from './quantise';
 import { sungCurve } from './sungCurve';
@@ -12,7 +13,7 @@ import { notesOfSyllable, type SungNote } from './sungNotes';
 import { findSyllables } from './syllables';
 import { findTiming, timingAfter, type CountIn } from './tempo';
 import { tuningOffset } from './tuning';
-import { keepVoice, type VoicedReading } from './voice';
+import { keepVoice, LOWEST_FLOOR_RMS, type VoicedReading } from './voice';
 
 export type { CountIn };
 
@@ -43,6 +44,11 @@ function writeMelody(
   };
 }
 
+/** The take's own floor is known only at its end, so the trace uses a fixed one. */
+function forTrace(reading: PitchReading): PitchReading {
+  return reading.rms < SILENCE_RMS ? { ...reading, midi: null } : reading;
+}
+
 interface Needs {
   a4Hz: number;
   countIn?: CountIn;
@@ -50,7 +56,11 @@ interface Needs {
 
 /** One recording. It keeps pitch readings as samples arrive, and no audio. */
 export function createTake({ a4Hz, countIn }: Needs) {
-  const tracker = createPitchTracker({ a4Hz });
+  const tracker = createPitchTracker({
+    a4Hz,
+    silenceRms: LOWEST_FLOOR_RMS,
+    minConfidence: MURKY_READING,
+  });
   const startSeconds = countIn?.endSeconds ?? 0;
   const readings: PitchReading[] = [];
   let seconds = 0;
@@ -63,7 +73,7 @@ export function createTake({ a4Hz, countIn }: Needs) {
       for (const reading of fresh) {
         if (reading.seconds >= startSeconds) readings.push(reading);
       }
-      return fresh;
+      return fresh.map(forTrace);
     },
 
     finish(): TakeResult {

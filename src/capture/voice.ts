@@ -1,11 +1,12 @@
 import { hzToMidi } from '../music/pitches';
-import type { PitchReading } from '../pitch/pitchTracker';
+import { SILENCE_RMS, type PitchReading } from '../pitch/pitchTracker';
 import { quantile } from './statistics';
 
 /** The floor of a loud take. */
 const HIGHEST_FLOOR_RMS = 0.01;
 /** A soft take's floor sinks to 30 dB under its own level. */
 const FLOOR_SHARE = 10 ** (-30 / 20);
+export const LOWEST_FLOOR_RMS = FLOOR_SHARE * SILENCE_RMS;
 /** A take's level is that of its loud notes, though not of one stray peak. */
 const LEVEL_QUANTILE = 0.95;
 
@@ -45,9 +46,8 @@ export function keepVoice(
     (reading): reading is VoicedReading =>
       reading.midi !== null && !(reading.rms < faint && isMains(reading.midi)),
   );
-  const floor = Math.min(
-    HIGHEST_FLOOR_RMS,
-    FLOOR_SHARE * levelOf(pitched, LEVEL_QUANTILE),
-  );
+  const level = levelOf(pitched, LEVEL_QUANTILE);
+  if (level < SILENCE_RMS) return [];
+  const floor = Math.min(HIGHEST_FLOOR_RMS, FLOOR_SHARE * level);
   return pitched.filter(reading => reading.rms >= floor);
 }

@@ -29,6 +29,7 @@ const VOICE = {
   minConfidence: 0.8,
   /** Overtones above this blur the period more than they mark it. */
   overtonesHz: 1200,
+  silenceRms: SILENCE_RMS,
 };
 
 export type PitchTrackerOptions = { a4Hz: number } & Partial<typeof VOICE>;
@@ -58,7 +59,7 @@ function trackAtRate(
     filtered.set(raw.subarray(firstNew), firstNew);
     bandPass(filtered.subarray(firstNew));
     const rms = Math.sqrt(power(middle, searchStep(sampleRate))) || 0;
-    const period = rms >= SILENCE_RMS ? findPeriod(filtered) : null;
+    const period = rms >= options.silenceRms ? findPeriod(filtered) : null;
     const confidence = period ? 1 - period.aperiodicity : 0;
     const midi =
       period && confidence >= minConfidence
