@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { MAX_TITLE_LENGTH } from '../ideas/idea';
 import { checkTitle } from '../ideas/title';
 import { makeStyles } from '../theme/makeStyles';
@@ -9,6 +9,8 @@ import { TYPE } from '../theme/typography';
 import Dialog from './Dialog';
 import type { PickerProps } from './Sheet';
 import Text from './Text';
+
+const FOCUS_DELAY_MS = 150;
 
 interface Props extends PickerProps {
   heading: string;
@@ -53,12 +55,11 @@ function OpenTitleDialog({ heading, initialTitle, onSubmit, onClose }: Props) {
           <Text variant="label" color="quiet">
             {t('common.title.label')}
           </Text>
-          <TextInput
+          <FocusedInput
             aria-label={t('common.title.label')}
             defaultValue={initialTitle}
             onChangeText={setTyped}
             onSubmitEditing={submit}
-            autoFocus
             selectTextOnFocus
             returnKeyType="done"
             style={[styles.input, 'problem' in checked && styles.invalid]}
@@ -87,6 +88,18 @@ function OpenTitleDialog({ heading, initialTitle, onSubmit, onClose }: Props) {
       />
     </>
   );
+}
+
+/** With `autoFocus`, Android shows no keyboard: the dialog has no focus yet. */
+function FocusedInput(props: TextInputProps) {
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return <TextInput ref={input} {...props} />;
 }
 
 const useStyles = makeStyles(palette => ({

@@ -38,6 +38,8 @@ function followForeground(book: Sketchbook, inForeground: boolean): void {
   if (inForeground) {
     applyLanguage(book);
     void book.recorder.recheckPermission();
+    // Otherwise the first key would wait for the audio engine to start.
+    if (book.instrument.state.getState().inView) book.player.wake();
   } else {
     fallSilent(book);
     void book.ideas.flush();
