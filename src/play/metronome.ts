@@ -32,6 +32,7 @@ export function createMetronome({ player, settings }: Needs) {
         metre().clickBeats,
       lengthBeats: () => Infinity,
       loops: () => false,
+      onInterrupted: stop,
       schedule(span) {
         for (const click of clicksIn(span, 1)) {
           if (barMetre !== metre()) index = 0;
@@ -47,8 +48,16 @@ export function createMetronome({ player, settings }: Needs) {
     settings.change({ metronomeBpm: clamp(Math.round(bpm), MIN_BPM, MAX_BPM) });
   }
 
+  function stop(): void {
+    scheduler?.stop();
+    scheduler = null;
+    clickTrack.cancel();
+    state.setState({ running: false });
+  }
+
   return {
     state,
+    stop,
     setBpm,
     /** The place in the bar of the click last heard, by the audio clock. */
     lastClickIndex: clickTrack.lastHeardIndex,
@@ -56,13 +65,6 @@ export function createMetronome({ player, settings }: Needs) {
     start(): void {
       scheduler ??= startScheduler(player, endlessClicks());
       state.setState({ running: true });
-    },
-
-    stop(): void {
-      scheduler?.stop();
-      scheduler = null;
-      clickTrack.cancel();
-      state.setState({ running: false });
     },
 
     /** While it runs, the new metre begins with a new bar on the next click. */

@@ -89,12 +89,14 @@ export function createNoteTrack({ player, midi, settings }: Needs) {
     },
 
     /** An open note takes its new length, or ends if it was moved or deleted. */
-    followEdit(idea: Idea): void {
+    followEdit(idea: Idea, recountFactor: number): void {
       for (const openNote of openByPitch.values()) {
         const { id, pitch, startBeat } = openNote.note;
         const edited = idea.notes.find(note => note.id === id);
         const stayed =
-          edited?.pitch === pitch && edited.startBeat === startBeat;
+          edited?.pitch === pitch &&
+          edited.startBeat === startBeat * recountFactor;
+        if (stayed) openNote.note = edited;
         openNote.untilBeat = stayed ? endBeat(edited) : 0;
       }
     },

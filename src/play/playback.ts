@@ -27,6 +27,17 @@ interface Needs {
   settings: Settings;
 }
 
+/**
+ * What an edit multiplied every beat by. Only halving or doubling the tempo, or
+ * undoing that, changes the tempo and the notes together.
+ */
+function recountFactor(before: Idea, after: Idea): number {
+  if (before.bpm === after.bpm) return 1;
+  const [was] = before.notes;
+  const [now] = after.notes;
+  return was && now ? now.lengthBeats / was.lengthBeats : 1;
+}
+
 /** Plays one idea at a time, on the phone and over USB. */
 export function createPlayback({ player, midi, settings }: Needs) {
   const state = createStore<PlaybackState>(() => ({
@@ -61,8 +72,14 @@ export function createPlayback({ player, midi, settings }: Needs) {
     clickTrack.cancel();
   }
 
+  function stop(): void {
+    silence();
+    onEnd();
+  }
+
   return {
     state,
+    stop,
 
     play(idea: Idea, fromBeat = 0): void {
       silence();
@@ -75,6 +92,7 @@ export function createPlayback({ player, midi, settings }: Needs) {
           loops: () => state.getState().loop,
           schedule,
           onEnd,
+          onInterrupted: stop,
         },
         fromBeat < idea.durationBeats ? fromBeat : 0,
       );
@@ -84,13 +102,10 @@ export function createPlayback({ player, midi, settings }: Needs) {
     /** Follows an edit to the idea being played. Any other idea is ignored. */
     update(idea: Idea): void {
       if (idea.id !== state.getState().ideaId) return;
+      const factor = recountFactor(playing, idea);
       playing = idea;
-      noteTrack.followEdit(idea);
-    },
-
-    stop(): void {
-      silence();
-      onEnd();
+      scheduler?.recount(factor);
+      noteTrack.followEdit(idea, factor);
     },
 
     setLoop(loop: boolean): void {

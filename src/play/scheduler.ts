@@ -10,6 +10,8 @@ const LOOK_AHEAD_SECONDS = 0.3;
 const LEAD_IN_SECONDS = 0.04;
 /** The audio clock moves a buffer at a time: 23 ms for 1,024 frames. */
 const CLOCK_SLACK_MS = 30;
+/** A clock that stands still this long has lost the speaker, as to a phone call. */
+const GIVE_UP_MS = 3000;
 
 /** A stretch of music to hand over: `fromBeat` is in it and `toBeat` is not. */
 export interface Span {
@@ -31,6 +33,8 @@ export interface Part {
   schedule(span: Span): void;
   /** Called once the last beat has been heard. */
   onEnd?(): void;
+  /** Called if the audio clock stops. The part should then stop too. */
+  onInterrupted(): void;
 }
 
 interface Position {
@@ -44,8 +48,9 @@ interface Position {
  */
 export function startScheduler(player: Player, part: Part, firstBeat = 0) {
   player.wake();
-  const wokenAtSeconds = player.nowSeconds();
   const timer = setInterval(tick, TICK_MS);
+  let lastTickSeconds = player.nowSeconds();
+  let stoodStillMs = 0;
   /** How far the music has been handed out. */
   let cursor: Position | null = null;
   /** Where the span being heard began, then each later one. */
@@ -91,8 +96,18 @@ export function startScheduler(player: Player, part: Part, firstBeat = 0) {
 
   function tick() {
     const nowSeconds = player.nowSeconds();
-    // A waking clock stands still, and MIDI timed from it would come early.
-    if (nowSeconds === wokenAtSeconds) return;
+    // A clock also stands still as it wakes, and MIDI timed from it would come early.
+    if (nowSeconds === lastTickSeconds) {
+      stoodStillMs += TICK_MS;
+      if (stoodStillMs >= GIVE_UP_MS) part.onInterrupted();
+      return;
+    }
+    lastTickSeconds = nowSeconds;
+    stoodStillMs = 0;
+    lookAhead(nowSeconds);
+  }
+
+  function lookAhead(nowSeconds: number) {
     const offsetMs = compareClocks(nowSeconds);
     const untilSeconds = nowSeconds + LOOK_AHEAD_SECONDS;
     cursor ??= { beat: firstBeat, seconds: nowSeconds + LEAD_IN_SECONDS };
@@ -118,6 +133,16 @@ export function startScheduler(player: Player, part: Part, firstBeat = 0) {
 
   return {
     stop: () => clearInterval(timer),
+
+    /** Keeps the place in a part whose beats and tempo were all multiplied. */
+    recount(factor: number): void {
+      firstBeat *= factor;
+      if (cursor) cursor.beat *= factor;
+      for (const mark of marks) {
+        mark.beat *= factor;
+        mark.bpm *= factor;
+      }
+    },
 
     /** The beat being heard now. */
     currentBeat(): number {
