@@ -21,6 +21,12 @@ async function recording() {
   return rig;
 }
 
+it("lets other apps' music play on under the phone's own sounds", () => {
+  const { phone } = phoneWith();
+
+  expect(phone.session.iosOptions).toEqual(['mixWithOthers']);
+});
+
 describe('permission', () => {
   it.each([
     ['Granted', true],

@@ -15,10 +15,14 @@ const RECORDING_SESSION: SessionOptions = {
   iosMode: 'measurement',
   iosOptions: ['defaultToSpeaker'],
 };
-/** Restored after each recording, as measurement mode also lowers the speaker. */
+/**
+ * Restored after each recording, as measurement mode also lowers the speaker.
+ * Without mixing, opening Play would stop the song that the user is playing along to.
+ */
 const PLAYING_SESSION: SessionOptions = {
   iosCategory: 'playback',
   iosMode: 'default',
+  iosOptions: ['mixWithOthers'],
 };
 
 export function createPhoneMicrophone(
@@ -27,6 +31,8 @@ export function createPhoneMicrophone(
 ): Microphone {
   /** Set from the moment a start begins until its stop is complete. */
   let stopWatching: Unsubscribe | null = null;
+
+  audioManager.setAudioSessionOptions(PLAYING_SESSION);
 
   function watchForLoss({ onLost }: MicrophoneListener): Unsubscribe {
     const interruptions = audioManager.addSystemEventListener(
