@@ -88,6 +88,16 @@ describe('playing with several fingers', () => {
     await phone.touch('End');
   });
 
+  it('keeps the USB chip in view on a small phone, sideways', async () => {
+    await phone.page.setViewportSize({ width: 640, height: 360 });
+
+    const chip = await phone.page
+      .getByRole('button', { name: 'USB MIDI' })
+      .boundingBox();
+
+    assert.ok(chip.x + chip.width <= 640);
+  });
+
   it('lifts one of two fingers from the pads, sideways', async () => {
     await phone.tap('Pads');
     const first = await fingerOn('Pad 1, C3', 0);

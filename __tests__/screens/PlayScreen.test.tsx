@@ -140,6 +140,15 @@ describe('the pads', () => {
     await tap(/^(Chords|Acordes)$/, 'switch');
   }
 
+  it('show the scale lock that was set on the keyboard', async () => {
+    await openPlay();
+    await tap('Scale lock', 'switch');
+
+    await tap('Pads', 'radio');
+
+    expect(screen.getByRole('switch', { name: 'Scale lock' })).toBeChecked();
+  });
+
   it('play single notes without chord mode', async () => {
     const { player } = await openPlay();
     await tap('Pads', 'radio');

@@ -37,8 +37,6 @@ export default function PlayScreen() {
     }, [instrument]),
   );
 
-  // The pads never leave the scale, and the keyboard plays no chords.
-  const modeChip = onPads ? <ChordsChip /> : <ScaleLockChip />;
   const playingArea = onPads ? (
     <View style={styles.pads}>
       <Pads />
@@ -64,14 +62,15 @@ export default function PlayScreen() {
               onPress={() => setSurface(other)}
             />
             <KeyChip />
-            {modeChip}
+            {/* The pads never leave the scale, so its lock can make room. */}
+            {onPads ? <ChordsChip /> : <ScaleLockChip />}
             <OctaveStepper />
             <SustainChip />
             <SoundChip />
-            <View style={styles.barEnd}>
-              <UsbChip />
-            </View>
           </ControlRow>
+          <View>
+            <UsbChip />
+          </View>
         </View>
         {playingArea}
       </SafeAreaView>
@@ -95,10 +94,11 @@ export default function PlayScreen() {
         <ControlRow>
           <KeyChip />
           <SoundChip />
+          <ScaleLockChip />
         </ControlRow>
         <ControlRow>
           <OctaveStepper />
-          {modeChip}
+          {onPads && <ChordsChip />}
           <SustainChip />
         </ControlRow>
       </View>
@@ -109,8 +109,12 @@ export default function PlayScreen() {
 
 const styles = StyleSheet.create({
   sideways: { flex: 1 },
-  bar: { paddingTop: SPACE.tight },
-  barEnd: { marginLeft: 'auto' },
+  bar: {
+    flexDirection: 'row',
+    gap: SPACE.small,
+    paddingTop: SPACE.tight,
+    paddingRight: SPACE.page,
+  },
   surfaces: { paddingHorizontal: SPACE.page, paddingBottom: SPACE.tight },
   // Keys and pads have margins of their own, which make up the page's.
   keyboard: {

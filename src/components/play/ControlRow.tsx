@@ -18,7 +18,6 @@ export default function ControlRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: {
-    flexGrow: 1,
     alignItems: 'center',
     gap: SPACE.small,
     paddingHorizontal: SPACE.page,
