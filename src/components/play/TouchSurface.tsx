@@ -1,12 +1,9 @@
 import { useEffect, useMemo, useRef, type ComponentType } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import {
-  GestureDetector,
-  useManualGesture,
-  type GestureTouchEvent,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useLayoutSize } from '../useLayoutSize';
 import { createTouchTracker, type TouchListener } from './touchTracker';
+import { useFingers } from './useFingers';
 import type { Zone } from './zones';
 
 /** A screen reader's double tap has no position or length, so it gets these. */
@@ -40,22 +37,15 @@ export default function TouchSurface({ zones, listener, Face }: Props) {
 
   useEffect(() => tracker.liftAll, [tracker]);
 
-  function liftChanged({ changedTouches }: GestureTouchEvent) {
-    changedTouches.forEach(({ id }) => tracker.lift(id));
-  }
-
-  const gesture = useManualGesture({
+  const gesture = useFingers({
     testID: 'touchSurface',
-    disableReanimated: true,
-    onTouchesDown: ({ changedTouches }) => {
-      if (size) changedTouches.forEach(touch => tracker.land(touch, size));
+    onLand: fingers => {
+      if (size) fingers.forEach(finger => tracker.land(finger, size));
     },
-    onTouchesMove: ({ changedTouches }) => {
-      if (size) changedTouches.forEach(touch => tracker.move(touch, size));
+    onMove: fingers => {
+      if (size) fingers.forEach(finger => tracker.move(finger, size));
     },
-    onTouchesUp: liftChanged,
-    onTouchesCancel: liftChanged,
-    onFinalize: tracker.liftAll,
+    onLift: fingers => fingers.forEach(({ id }) => tracker.lift(id)),
   });
 
   function playBriefly(place: number) {

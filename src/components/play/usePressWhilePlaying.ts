@@ -1,6 +1,6 @@
 import { useRef } from 'react';
-import { useManualGesture } from 'react-native-gesture-handler';
 import { useSketchbook } from '../../context/SketchbookContext';
+import { useFingers } from './useFingers';
 
 /**
  * Lets the other hand work a button while notes are held. Android gives every
@@ -11,9 +11,8 @@ export function usePressWhilePlaying(action: () => void) {
   const { heldKeys, heldPads } = useSketchbook().instrument;
   const actedOnTouch = useRef(false);
 
-  const gesture = useManualGesture({
-    disableReanimated: true,
-    onTouchesDown: () => {
+  const gesture = useFingers({
+    onLand: () => {
       actedOnTouch.current =
         heldKeys.getState().size + heldPads.getState().size > 0;
       if (actedOnTouch.current) action();
