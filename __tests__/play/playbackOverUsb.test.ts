@@ -41,18 +41,18 @@ describe('timing', () => {
 
         expect(heard()).toEqual(onAndOff(16));
       });
+
+      it('spaces notes evenly', () => {
+        const player = playerWithClock(inBuffersOf(frames));
+        const { playback, startsMs } = studio({ player });
+
+        playback.play(repeated);
+        wait(3000);
+
+        expect(gaps(startsMs())).toEqual(Array(15).fill(125));
+      });
     },
   );
-
-  it('spaces notes evenly although the audio clock moves in steps', () => {
-    const player = playerWithClock(inBuffersOf(1024));
-    const { playback, startsMs } = studio({ player });
-
-    playback.play(repeated);
-    wait(3000);
-
-    expect(gaps(startsMs())).toEqual(Array(15).fill(125));
-  });
 
   it('waits for an audio clock that is slow to wake', () => {
     const player = playerWithClock(seconds => Math.max(0, seconds - 0.4));

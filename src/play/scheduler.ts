@@ -8,7 +8,7 @@ export const TICK_MS = 20;
 const LOOK_AHEAD_SECONDS = 0.3;
 /** Lets the first sound reach the audio thread before it is due. */
 const LEAD_IN_SECONDS = 0.04;
-/** The audio clock moves a buffer at a time: 23 ms for 1,024 frames. */
+/** The audio clock moves a buffer at a time, and each step is seen up to a tick late. */
 const CLOCK_SLACK_MS = 30;
 /** A clock that stands still this long has lost the speaker, as to a phone call. */
 const GIVE_UP_MS = 3000;
@@ -96,7 +96,7 @@ export function startScheduler(player: Player, part: Part, firstBeat = 0) {
 
   function tick() {
     const nowSeconds = player.nowSeconds();
-    // A clock also stands still as it wakes, and MIDI timed from it would come early.
+    // The clock stands still between buffers and as it wakes. MIDI timed from it would be off.
     if (nowSeconds === lastTickSeconds) {
       stoodStillMs += TICK_MS;
       if (stoodStillMs >= GIVE_UP_MS) part.onInterrupted();
