@@ -5,7 +5,7 @@ export default {
   surface: { keyboard: 'Teclado', pads: 'Pads' },
   scaleLock: 'Fijar escala',
   chords: 'Acordes',
-  sustain: 'Pedal',
+  sustain: 'Sustain',
   octave: 'Octava {{shift}}',
   octaveDown: 'Bajar una octava',
   octaveUp: 'Subir una octava',

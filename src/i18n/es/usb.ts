@@ -5,13 +5,13 @@ export default {
   chip: {
     absent: 'MIDI USB',
     connected: 'MIDI: conectado',
-    error: 'MIDI: fallo',
+    error: 'MIDI: error',
     hint: 'Abre la guía de conexión',
   },
   status: {
     disabled: {
       title: 'MIDI USB es parte de Pro',
-      body: 'Toca tu DAW con el teclado, los pads y tus ideas.',
+      body: 'Toca en tu DAW con el teclado, los pads y tus ideas.',
     },
     noCable: {
       title: 'No se detecta el cable',
@@ -66,7 +66,7 @@ export default {
     },
     daw: {
       title: 'Elige el teléfono en tu DAW',
-      body: 'Actívalo como entrada MIDI y arma una pista.',
+      body: 'Habilítalo como entrada MIDI y activa la grabación en una pista.',
     },
   },
   progress: {
@@ -89,7 +89,7 @@ export default {
     title: '¿Sigue sin sonar?',
     tip: {
       track:
-        'Carga un instrumento en una pista, ármala y haz que reciba por todos los canales o por el canal {{channel}}.',
+        'Carga un instrumento en una pista, activa su grabación y haz que reciba por todos los canales o por el canal {{channel}}.',
       name: 'La computadora muestra el teléfono con su propio nombre, no como Zunzun. Si no aparece, reinicia el DAW con el teléfono conectado.',
       android:
         'Las apps de música de este teléfono no necesitan cable: elige Zunzun como su entrada MIDI.',
