@@ -34,6 +34,14 @@ it.each([
   ['street noise', () => streetNoise(3, 0.1)],
   ['faint 50 Hz mains hum', () => mainsHum(2, 0.003, 50)],
   ['faint 60 Hz mains hum', () => mainsHum(2, 0.003, 60)],
+  [
+    'a faint 60 Hz buzz of odd overtones',
+    () =>
+      hum(evenNotes([34.51], 2), {
+        rms: 0.003,
+        harmonics: [0.3, 0.2, 1, 0, 0.5],
+      }),
+  ],
   ['a voice that stays under 0.001', () => hum(TUNE, { rms: 0.0008 })],
   ['a take under a second', () => hum(evenNotes([60, 62], 0.45))],
 ])('finds no melody in %s', (_, record) => {

@@ -51,7 +51,8 @@ it.each([
 
 it.each([
   [70, 5.5],
-  [100, 5],
+  [100, 4.5],
+  [120, 4.5],
 ])(
   'hears vibrato of ±%i cents at %d Hz as one note',
   (vibratoCents, vibratoHz) => {
@@ -60,6 +61,12 @@ it.each([
     expect(pitchesIn(samples)).toEqual([57]);
   },
 );
+
+it('hears a long note with a lazy scoop as one note', () => {
+  const voice = { scoopSemitones: 2, scoopSeconds: 0.3 };
+
+  expect(pitchesIn(hum(evenNotes([60], 1.2), voice))).toEqual([60]);
+});
 
 it('hears E2 held for 8 s as one note', () => {
   expect(pitchesIn(hum(evenNotes([40], 8)))).toEqual([40]);

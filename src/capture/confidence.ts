@@ -6,7 +6,7 @@ import type { SungNote } from './sungNotes';
 export const LOW_CONFIDENCE = 0.5;
 
 /** A take keeps readings down to this confidence, for a hoarse voice or a loud street. */
-export const MURKY_READING = 0.7;
+export const MURKY_READING = 0.62;
 
 /**
  * From 0 to 1. A note is trusted when its pitch was clear and it lies near a

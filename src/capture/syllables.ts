@@ -2,12 +2,12 @@ import type { VoicedReading } from './voice';
 
 /** A voice can lose its pitch for two readings without having stopped. */
 const LONGEST_DROPOUT_SECONDS = 0.04;
-/** A new syllable dips 6 dB or more; a held note's own tremor stays under that. */
-const DIP_RATIO = 2;
-/** The voice falls into a dip, and climbs out, within about 90 ms. */
-const DIP_READINGS = 8;
-/** A syllable starts once it is within 8 dB of the peak of its first 140 ms. */
-const ATTACK_SHARE = 0.4;
+/** A new syllable dips 7 dB or more; a held note's own tremor stays under that. */
+const DIP_RATIO = 2.24;
+/** The voice falls into a dip, and climbs out, within about 120 ms. */
+const DIP_READINGS = 10;
+/** A syllable starts once it is within 9 dB of the peak of its first 140 ms. */
+const ATTACK_SHARE = 0.35;
 const ATTACK_READINGS = 12;
 
 /** How much clear voice a reading holds. A consonant is loud, but has little. */

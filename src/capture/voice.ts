@@ -13,6 +13,8 @@ const LEVEL_QUANTILE = 0.95;
 /** The overtones of 50 and 60 Hz mains that are loud enough to pass for a voice. */
 const MAINS_HZ = [100, 120, 150, 180];
 const MAINS_SEMITONES = 0.3;
+/** Mixed overtones read as some other pitch, but never this clearly. */
+const CLEAR_READING = 0.9;
 /** Mains never stops, so it is about as loud as the take's quietest moments. */
 const BACKGROUND_QUANTILE = 0.05;
 const BACKGROUND_MARGIN = 2;
@@ -39,12 +41,14 @@ export function keepVoice(
     HIGHEST_FLOOR_RMS,
     BACKGROUND_MARGIN * levelOf(readings, BACKGROUND_QUANTILE),
   );
-  const isMains = (midi: number) =>
+  const isMains = (midi: number, confidence: number) =>
+    confidence < CLEAR_READING ||
     mainsPitches.some(pitch => Math.abs(midi - pitch) < MAINS_SEMITONES);
 
   const pitched = readings.filter(
     (reading): reading is VoicedReading =>
-      reading.midi !== null && !(reading.rms < faint && isMains(reading.midi)),
+      reading.midi !== null &&
+      !(reading.rms < faint && isMains(reading.midi, reading.confidence)),
   );
   const level = levelOf(pitched, LEVEL_QUANTILE);
   if (level < SILENCE_RMS) return [];
