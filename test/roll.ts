@@ -62,33 +62,25 @@ export function spot(rowName: string, beat: number) {
 
 export const settle = () => wait(SETTLE_MS);
 
-function recognise(testId: string, point) {
-  const gesture = createGestureController(testId);
-  gesture.begin(point);
-  gesture.activate(point);
-  gesture.end(point);
-}
-
 async function perform(gestures: () => void) {
   await act(gestures);
   await wait(0);
   await settle();
 }
 
-export function tapAt(point) {
+/** Taps each point in quick succession. */
+export function tapAt(...points) {
   return perform(() => {
-    recognise('roll-tap', point);
-    recognise('roll-lone-tap', point);
+    for (const point of points) {
+      const gesture = createGestureController('roll-tap');
+      gesture.begin(point);
+      gesture.activate(point);
+      gesture.end(point);
+    }
   });
 }
 
-export function doubleTapAt(point) {
-  return perform(() => {
-    recognise('roll-tap', point);
-    recognise('roll-tap', point);
-    recognise('roll-double-tap', point);
-  });
-}
+export const doubleTapAt = point => tapAt(point, point);
 
 /** Leaves the finger down, and returns the gesture to end or cancel. */
 export async function startDrag(from, to) {

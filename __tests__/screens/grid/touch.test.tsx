@@ -44,6 +44,25 @@ describe('tapping', () => {
     expect(savedRows()).toHaveLength(3);
   });
 
+  it('adds nothing on two quick taps far apart', async () => {
+    const { savedRows } = await openGrid(tune);
+    await tapAt(spot('D4', 2.3), spot('F4', 0.3));
+    expect(savedRows()).toHaveLength(3);
+  });
+
+  it('adds nothing on two slow taps in one cell', async () => {
+    const { savedRows } = await openGrid(tune);
+    await tapAt(spot('D4', 2.3));
+    await tapAt(spot('D4', 2.3));
+    expect(savedRows()).toHaveLength(3);
+  });
+
+  it('keeps a note selected that is tapped just after empty space', async () => {
+    await openGrid(tune);
+    await tapAt(spot('C4', 2.5), spot('E4', 1.5));
+    expect(theRoll()).toHaveAccessibilityValue({ text: /^E4/ });
+  });
+
   it('sounds a row when its name is tapped', async () => {
     const { heard } = await openGrid(tune);
     await tapAt({ ...spot('F4', 0), x: 20 });

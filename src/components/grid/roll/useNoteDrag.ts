@@ -9,7 +9,7 @@ import { draggedPlace, edgePull } from './dragging';
 import type { Grab } from './touches';
 import type { Point } from './viewport';
 
-export interface DragHandlers {
+interface DragHandlers {
   onSelect: (noteId: string) => void;
   onHear: (pitch: number) => void;
   onPlace: (noteId: string, place: Place) => void;

@@ -1,76 +1,75 @@
-import {
-  useExclusiveGestures,
-  useSimultaneousGestures,
-  useTapGesture,
-} from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useEffect, useRef } from 'react';
+import { useTapGesture } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { NoteEvent } from '../../../ideas/idea';
 import type { Cell } from '../../../ideas/noteEdits';
 import { viewOf, type Camera } from './camera';
 import { TAP_SLOP, targetAt, type Target } from './touches';
+import type { Point } from './viewport';
 
-const DOUBLE_TAP_MS = 300;
+const DOUBLE_TAP_MS = 350;
 const DOUBLE_TAP_SLOP = 24;
 
-export interface TapHandlers {
+interface TapHandlers {
   onSelect: (noteId: string | null) => void;
   onAdd: (cell: Cell) => void;
   onHear: (pitch: number) => void;
   onSeek: (beat: number) => void;
 }
 
-/** A tap acts at once, except on empty space, where a second tap may follow. */
+/** A tap on empty space, which a second tap may follow. */
+interface FirstTap extends Point {
+  cell: Cell;
+  timer: ReturnType<typeof setTimeout>;
+}
+
+function areClose(a: Point, b: Point): boolean {
+  return Math.hypot(a.x - b.x, a.y - b.y) <= DOUBLE_TAP_SLOP;
+}
+
+/**
+ * Taps are paired here. Gesture Handler's double tap takes two still taps any
+ * distance apart on iOS, and on Android waiting for it can cancel the next drag.
+ */
 export function useTaps(
   camera: Camera,
   notes: SharedValue<NoteEvent[]>,
   { onSelect, onAdd, onHear, onSeek }: TapHandlers,
 ) {
-  const lastTarget = useSharedValue<Target | null>(null);
-  // The first of two taps decides, since it may set the view moving.
-  const firstOfTwo = useSharedValue<Target | null>(null);
+  const waiting = useRef<FirstTap | null>(null);
 
-  const everyTap = useTapGesture({
+  function stopWaiting() {
+    if (waiting.current) clearTimeout(waiting.current.timer);
+    waiting.current = null;
+  }
+
+  useEffect(() => stopWaiting, []);
+
+  function handleTap(target: Target, point: Point) {
+    const first = waiting.current;
+    stopWaiting();
+
+    if (target.kind === 'note') onSelect(target.noteId);
+    else if (target.kind === 'ruler') onSeek(target.beat);
+    else if (target.kind === 'rowName') onHear(target.pitch);
+    else if (first && areClose(first, point)) onAdd(first.cell);
+    else {
+      const timer = setTimeout(() => {
+        stopWaiting();
+        onSelect(target.nearbyNoteId);
+      }, DOUBLE_TAP_MS);
+      waiting.current = { ...point, cell: target.cell, timer };
+    }
+  }
+
+  return useTapGesture({
     testID: 'roll-tap',
     maxDistance: TAP_SLOP,
-    onActivate: point => {
+    onActivate: ({ x, y }) => {
       'worklet';
-      const target = targetAt(viewOf(camera), notes.get(), point);
-      lastTarget.set(target);
-      if (target.kind === 'note') scheduleOnRN(onSelect, target.noteId);
-      if (target.kind === 'ruler') scheduleOnRN(onSeek, target.beat);
-      if (target.kind === 'rowName') scheduleOnRN(onHear, target.pitch);
+      const target = targetAt(viewOf(camera), notes.get(), { x, y });
+      scheduleOnRN(handleTap, target, { x, y });
     },
   });
-
-  const doubleTap = useTapGesture({
-    testID: 'roll-double-tap',
-    numberOfTaps: 2,
-    maxDelay: DOUBLE_TAP_MS,
-    maxDistance: DOUBLE_TAP_SLOP,
-    onBegin: point => {
-      'worklet';
-      firstOfTwo.set(targetAt(viewOf(camera), notes.get(), point));
-    },
-    onActivate: () => {
-      'worklet';
-      const target = firstOfTwo.get();
-      if (target?.kind === 'empty') scheduleOnRN(onAdd, target.cell);
-    },
-  });
-
-  const loneTap = useTapGesture({
-    testID: 'roll-lone-tap',
-    maxDistance: TAP_SLOP,
-    onActivate: () => {
-      'worklet';
-      const target = lastTarget.get();
-      if (target?.kind === 'empty') scheduleOnRN(onSelect, target.nearbyNoteId);
-    },
-  });
-
-  return useSimultaneousGestures(
-    everyTap,
-    useExclusiveGestures(doubleTap, loneTap),
-  );
 }
