@@ -108,13 +108,13 @@ describe('placing a note', () => {
     ]);
   });
 
-  it('replaces a note that starts in the same cell', () => {
+  it('never replaces a note that starts in the same cell', () => {
     const idea = ideaWith([
       [62, 0, 0.5],
       [60, 1, 2],
     ]);
     const placed = placeNote(idea, idea.notes[0], { pitch: 60, startBeat: 1 });
-    expect(rowsOf(placed)).toEqual([[60, 1, 0.5]]);
+    expect(placed).toBe('noRoom');
   });
 
   it('changes nothing when the note is put back where it was', () => {

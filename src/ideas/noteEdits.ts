@@ -75,7 +75,7 @@ function isAt(note: Note, place: Place): boolean {
   return startsIn(note, place) && note.lengthBeats === place.lengthBeats;
 }
 
-/** Moves or resizes a note. It replaces one that starts in the same cell. */
+/** Moves or resizes a note. It may shorten another, but never removes one. */
 export function placeNote(
   idea: Idea,
   note: NoteEvent,
@@ -84,13 +84,16 @@ export function placeNote(
   const placed = { ...note, ...place };
   if (isAt(note, placed)) return idea;
 
-  const edited = withNotes(idea, [...allBut(idea.notes, note), placed]);
+  const others = allBut(idea.notes, note);
+  if (others.some(other => startsIn(other, placed))) return 'noRoom';
+
+  const edited = withNotes(idea, [...others, placed]);
   const trimmedBack =
     !isRefusal(edited) && edited.notes.some(other => isAt(other, note));
   return trimmedBack ? 'noRoom' : edited;
 }
 
-/** Hops over the other notes of a chord, which a step must not swallow. */
+/** Hops over the other notes of a chord. */
 export function stepPitch(
   idea: Idea,
   note: NoteEvent,
@@ -113,8 +116,7 @@ export function stepStart(
   direction: Direction,
 ): Edited {
   const startBeat = gridLineFrom(note.startBeat, direction);
-  const cell = { pitch: note.pitch, startBeat };
-  return isTaken(idea, cell) ? 'noRoom' : placeNote(idea, note, cell);
+  return placeNote(idea, note, { startBeat });
 }
 
 export function stepLength(
