@@ -130,7 +130,7 @@ describe('About', () => {
     await openSettings();
     await tap('About and licences');
 
-    await tap('Figtree, OFL-1.1');
+    await tap('Figtree');
 
     expect(screen.getByText(/The Figtree Project Authors/)).toBeOnTheScreen();
     expect(screen.getByText(/^SIL OPEN FONT LICENSE/)).toBeOnTheScreen();

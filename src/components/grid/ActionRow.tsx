@@ -29,7 +29,11 @@ export default function ActionRow({ actions }: { actions: IdeaAction[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: SPACE.small },
+  row: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACE.small,
+    gap: SPACE.small,
+  },
   action: {
     flexGrow: 1,
     flexShrink: 1,

@@ -31,5 +31,10 @@ export default function IdleToolbar({ hasNotes, selection }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: SPACE.tight },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.tight,
+  },
 });

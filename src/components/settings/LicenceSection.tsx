@@ -23,7 +23,7 @@ export default function LicenceSection() {
           key={notice.name}
           icon="licence"
           label={notice.name}
-          value={notice.licence}
+          detail={notice.licence}
           onPress={() => setShown(notice)}
         />
       ))}
