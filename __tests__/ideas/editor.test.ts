@@ -27,7 +27,6 @@ async function openEditor({
   const ideas = launch();
   ideas.addTake(sketch);
   const editor = createEditor({ ideaId: sketch.id, ideas, pro });
-  editor.watchRenames();
   const pitch = () => editor.current().notes[0].pitch;
   return { editor, ideas, launch, pitch };
 }
@@ -127,11 +126,11 @@ describe('undo and redo', () => {
     expect(editor.current().title).toBe('Morning tune');
   });
 
-  it('skips its own renaming once the idea is renamed elsewhere', async () => {
-    const { editor, ideas } = await openEditor();
+  it('skips its own renaming once the idea is filed', async () => {
+    const { editor } = await openEditor({ owned: true });
     editor.apply(up);
     editor.apply(idea => setTitle(idea, 'Verse'));
-    ideas.rename('idea-1', 'Chorus');
+    editor.fileInLibrary('Chorus');
 
     editor.undo();
 

@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Key } from '../music/scales';
 import type { Pro } from '../pro/pro';
-import type { Unsubscribe } from '../services/unsubscribe';
 import { isRefusal, type Edit, type Refusal } from './edit';
 import {
   afterRedo,
@@ -18,14 +17,13 @@ export type Editor = ReturnType<typeof createEditor>;
 
 interface Needs {
   ideaId: string;
-  ideas: Pick<Ideas, 'state' | 'save'>;
+  ideas: Pick<Ideas, 'state' | 'save' | 'fileInLibrary'>;
   pro: Pick<Pro, 'allowsScale'>;
 }
 
 /** Edits one idea, saving every change. Its state is the undo history. */
 export function createEditor({ ideaId, ideas, pro }: Needs) {
   const state = createStore(() => NO_HISTORY);
-  let knownTitle = current()?.title;
 
   function current(): Idea | undefined {
     return ideas.state.getState().byId[ideaId];
@@ -33,10 +31,7 @@ export function createEditor({ ideaId, ideas, pro }: Needs) {
 
   function save(changes: Partial<Idea>): void {
     const idea = current();
-    if (!idea) return;
-    const changed = { ...idea, ...changes };
-    knownTitle = changed.title;
-    ideas.save(changed);
+    if (idea) ideas.save({ ...idea, ...changes });
   }
 
   /** An idea keeps the Pro scale it has, even when Pro has ended. */
@@ -79,14 +74,10 @@ export function createEditor({ ideaId, ideas, pro }: Needs) {
       save(step.after);
     },
 
-    /** A title given elsewhere, as in filing, outlasts the ones typed here. */
-    watchRenames(): Unsubscribe {
-      return ideas.state.subscribe(() => {
-        const title = current()?.title;
-        if (title === knownTitle) return;
-        knownTitle = title;
+    /** Filing cannot be undone, so no undo may bring back an earlier title. */
+    fileInLibrary(title: string): void {
+      if (ideas.fileInLibrary(ideaId, title) === 'done')
         state.setState(withoutRenames);
-      });
     },
   };
 }

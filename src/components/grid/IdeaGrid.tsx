@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSketchbook } from '../../context/SketchbookContext';
 import type { Idea } from '../../ideas/idea';
 import { setTitle } from '../../ideas/ideaEdits';
 import { makeStyles } from '../../theme/makeStyles';
@@ -29,7 +28,6 @@ export default function IdeaGrid({ idea }: { idea: Idea }) {
   const styles = useStyles();
   const sideways = useSideways();
   const insets = useSafeAreaInsets();
-  const { ideas } = useSketchbook();
   const { editor, tryEdit } = useEditing(idea.id);
   const selection = useSelection(idea, editor, tryEdit);
   const transport = useTransport(idea);
@@ -39,7 +37,7 @@ export default function IdeaGrid({ idea }: { idea: Idea }) {
 
   function submitTitle(title: string) {
     if (naming === 'rename') tryEdit(current => setTitle(current, title));
-    else ideas.fileInLibrary(idea.id, title);
+    else editor.fileInLibrary(title);
   }
 
   const menuActions: IdeaAction[] = [

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSketchbook } from '../../context/SketchbookContext';
 import type { Edit } from '../../ideas/edit';
@@ -24,8 +24,6 @@ export function useEditing(ideaId: string) {
   const navigation = useNavigation();
   const { ideas, pro, toasts } = useSketchbook();
   const [editor] = useState(() => createEditor({ ideaId, ideas, pro }));
-
-  useEffect(() => editor.watchRenames(), [editor]);
 
   const tryEdit: TryEdit = edit => {
     const refusal = editor.apply(edit);

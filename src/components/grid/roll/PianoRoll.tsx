@@ -9,6 +9,7 @@ import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { Idea, NoteEvent } from '../../../ideas/idea';
 import { usePalette } from '../../../theme/palette';
+import type { Size } from '../../useLayoutSize';
 import type { Selection } from '../useSelection';
 import type { Transport } from '../useTransport';
 import { reveal, viewOf } from './camera';
@@ -21,7 +22,6 @@ import { usePaper } from './usePaper';
 import { usePlayhead } from './usePlayhead';
 import { useTaps } from './useTaps';
 import { useUiCopy } from './useUiCopy';
-import type { Size } from './viewport';
 
 interface Props {
   idea: Idea;

@@ -8,8 +8,9 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import type { Place } from '../../../ideas/noteEdits';
+import type { Size } from '../../useLayoutSize';
 import { keptInBounds, revealing, scrollLimits } from './framing';
-import type { Point, Size, Viewport } from './viewport';
+import type { Point, Viewport } from './viewport';
 
 // It starts at full speed, or the playhead would outrun it and start it again.
 const GLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };

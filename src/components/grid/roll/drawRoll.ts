@@ -13,7 +13,7 @@ import {
 
 const INTERSECT: ClipOp.Intersect = 1;
 
-export interface Contents {
+interface Contents {
   notes: NoteEvent[];
   sungCurve: CurveStroke[];
   /** While it is dragged, this is where it would land. */

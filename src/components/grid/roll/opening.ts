@@ -1,13 +1,13 @@
 import { median } from '../../../capture/statistics';
 import { endBeat, type Idea } from '../../../ideas/idea';
 import { freeCellAfter } from '../../../ideas/noteEdits';
+import type { Size } from '../../useLayoutSize';
 import { keptInBounds, scrolledBy, startingAt } from './framing';
 import {
   GUTTER_WIDTH,
   pitchToY,
   RULER_HEIGHT,
   within,
-  type Size,
   type Viewport,
 } from './viewport';
 

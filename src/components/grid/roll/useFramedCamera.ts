@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { Idea } from '../../../ideas/idea';
+import type { Size } from '../../useLayoutSize';
 import { jumpTo, useCamera, type Camera } from './camera';
 import { framedOn } from './opening';
-import type { Size } from './viewport';
 
 /** A camera that opens on the melody, and finds it again when all of it moves. */
 export function useFramedCamera(

@@ -5,15 +5,11 @@
 import type { Cell, Place } from '../../../ideas/noteEdits';
 import { SIXTEENTH_BEATS } from '../../../music/beats';
 import { MAX_PITCH } from '../../../music/pitches';
+import type { Size } from '../../useLayoutSize';
 
 /** The column of note names on the left, and the row of bar numbers on top. */
 export const GUTTER_WIDTH = 44;
 export const RULER_HEIGHT = 32;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface Point {
   x: number;
