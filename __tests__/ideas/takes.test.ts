@@ -105,6 +105,15 @@ describe('gaining and losing Pro', () => {
     expect(current().pendingTakeId).toBeNull();
   });
 
+  it('says that it was the earlier sketch that moved, not the pending take', async () => {
+    const { pro, ideas, notices } = await afterTakes([first, second]);
+
+    await pro.buy();
+    await ideas.flush();
+
+    expect(notices).toContain('earlierSketchFiled');
+  });
+
   it('deletes nothing on a refund', async () => {
     const app = await afterTakes([first, second], { owned: true });
 

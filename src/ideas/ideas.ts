@@ -57,12 +57,13 @@ export function createIdeas({ storage, pro, newId, notify }: Needs) {
 
   pro.state.subscribe(({ isPro, confirmedByStore }, before) => {
     if (!isPro || before.isPro) return;
-    const sketch = unfiled().at(0);
+    const sketches = unfiled();
     // Pro that is only read back from the cache at launch is no upgrade.
-    if (sketch && confirmedByStore) {
-      apply({ filed: [asFiled(sketch)] }, 'filedOnUpgrade');
+    if (sketches.length === 1 && confirmedByStore) {
+      apply({ filed: sketches.map(asFiled) }, 'filedOnUpgrade');
+    } else {
+      fileEarlierSketches();
     }
-    fileEarlierSketches();
   });
 
   return {

@@ -8,8 +8,6 @@ import { midiFileBytes } from './midiFile';
 export type ExportOutcome =
   'shared' | 'dismissed' | 'locked' | 'empty' | 'failed';
 
-export type Exporter = ReturnType<typeof createExporter>;
-
 interface Needs {
   shareSheet: ShareSheet;
   pro: Pro;

@@ -21,7 +21,7 @@ export default {
     },
     allScales: {
       name: 'Las 12 escalas',
-      detail: 'Dórica, mixolidia, blues y más',
+      detail: 'Dórico, mixolidio, blues y más',
     },
   },
   usbWorksWith: {
