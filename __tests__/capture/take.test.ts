@@ -67,6 +67,12 @@ it('lays the sung curve under its note, scoop and all', () => {
   ]);
 });
 
+it('carries the sung curve from note to note, and breaks it at a rest', () => {
+  const { sungCurve } = melodyOf(evenNotes([60, 64, null, 67, 64], 0.5));
+
+  expect(sungCurve).toHaveLength(2);
+});
+
 it('is confident of a clear voice in tune', () => {
   expect(
     melodyOf(evenNotes([60, 62, 64], 0.5)).detectedConfidence,

@@ -4,6 +4,8 @@ import type { VoicedReading } from './voice';
 
 /** About 29 points a second still draw a vibrato. */
 const READINGS_PER_POINT = 3;
+/** The line carries on over a shorter gap, such as the dip between two syllables. */
+const BREAK_SECONDS = 0.06;
 
 const toHundredths = (value: number) => Math.round(value * 100) / 100;
 
@@ -18,7 +20,8 @@ export function sungCurve(
   let next = 0;
 
   sung.forEach(({ onsetSeconds, offsetSeconds }, index) => {
-    if (sung[index - 1]?.offsetSeconds !== onsetSeconds) strokes.push([]);
+    const previousEnd = sung[index - 1]?.offsetSeconds ?? -Infinity;
+    if (onsetSeconds - previousEnd > BREAK_SECONDS) strokes.push([]);
     const stroke = strokes[strokes.length - 1];
     const { startBeat, lengthBeats } = notes[index];
     const beatsPerSecond = lengthBeats / (offsetSeconds - onsetSeconds);
