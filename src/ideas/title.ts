@@ -13,7 +13,7 @@ export function withoutAccents(text: string): string {
 }
 
 /** Counted in code points, so 🎸 is one character. */
-export function titleLength(typed: string): number {
+function titleLength(typed: string): number {
   return [...tidyText(typed)].length;
 }
 

@@ -4,15 +4,18 @@ import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { useSketchbook } from '../../context/SketchbookContext';
 import { useProGate } from '../../context/useProGate';
+import { useSideways } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
+import FannedMelodies from './FannedMelodies';
 
 /** Says why there is no list to show, and what to do next. */
 export default function LibraryPanel({ filedCount }: { filedCount: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const palette = usePalette();
+  const sideways = useSideways();
   const { ideas } = useSketchbook();
   const { libraryStatus, unreadableCount, sketchId } = useStore(ideas.state);
   const { locked, openUpgrade } = useProGate('library');
@@ -23,7 +26,11 @@ export default function LibraryPanel({ filedCount }: { filedCount: number }) {
         ? t('library.locked.kept', { count: filedCount })
         : t('library.locked.body');
     return (
-      <EmptyState icon="library" title={t('library.locked.title')} body={body}>
+      <EmptyState
+        picture={sideways ? undefined : <FannedMelodies />}
+        title={t('library.locked.title')}
+        body={body}
+      >
         <Button
           icon="lock"
           label={t('library.locked.action')}
