@@ -16,7 +16,7 @@ export default {
   loading: 'Abriendo tus ideas…',
   empty: {
     title: 'Aún no hay ideas: tararea una en Captura.',
-    body: 'Un boceto llega aquí cuando lo guardas o cuando tarareas el siguiente.',
+    body: 'Los bocetos llegan aquí cuando los guardas o cuando tarareas uno nuevo.',
     action: 'Ir a Captura',
     openSketch: 'Abrir el boceto actual',
   },
@@ -37,7 +37,7 @@ export default {
   failed: 'No se pudo abrir tu Biblioteca.',
   unreadable_one: 'No se pudo abrir una idea.',
   unreadable_other: 'No se pudieron abrir {{count}} ideas.',
-  nothingDeleted: 'No se ha borrado nada. Reinténtalo o actualiza Zunzun.',
+  nothingDeleted: 'No se eliminó nada. Inténtalo de nuevo o actualiza Zunzun.',
   notice: {
     saveFailed: 'No se pudo guardar. Libera espacio antes de cerrar Zunzun.',
     sketchUnreadable: 'No se pudo abrir tu boceto. Sigue en este teléfono.',
