@@ -1,4 +1,4 @@
-import { rankKeys, suggestMode } from '../../src/capture/key';
+import { nextBestKeys, rankKeys, suggestMode } from '../../src/capture/key';
 
 const tune = pitches => pitches.map(pitch => ({ pitch, lengthBeats: 1 }));
 const D_MINOR = { keyRoot: 2, scaleId: 'minor' };
@@ -46,4 +46,24 @@ it('suggests Dorian for a minor tune with a raised sixth', () => {
 
 it('suggests no mode when the key holds every note', () => {
   expect(suggestMode(tune([62, 64, 65, 69]), D_MINOR)).toBeNull();
+});
+
+it('suggests first the other keys that hold every note', () => {
+  const notes = [57, 60, 62, 64, 62, 60, 59, 57].map(pitch => ({
+    pitch,
+    lengthBeats: 1,
+  }));
+
+  const firstThree = nextBestKeys(notes, {
+    keyRoot: 9,
+    scaleId: 'minor',
+  }).slice(0, 3);
+
+  expect(new Set(firstThree)).toEqual(
+    new Set([
+      { keyRoot: 0, scaleId: 'major' },
+      { keyRoot: 7, scaleId: 'major' },
+      { keyRoot: 4, scaleId: 'minor' },
+    ]),
+  );
 });

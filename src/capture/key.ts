@@ -82,16 +82,30 @@ export function rankKeys(
     .map(({ key }) => key);
 }
 
+/** The keys with the beats that each leaves out, fewest first; ties keep their order. */
+function byBeatsOutside(notes: readonly HeldPitch[], keys: Key[]) {
+  const beats = PITCH_CLASSES.map(() => 0);
+  for (const note of notes) beats[pitchClass(note.pitch)] += note.lengthBeats;
+  return keys
+    .map(key => ({
+      key,
+      outside: sum(beats.filter((_, pitch) => !isInScale(pitch, key))),
+    }))
+    .sort((a, b) => a.outside - b.outside);
+}
+
+/** The keys besides `key`: those that hold more of the notes first, then the better match. */
+export function nextBestKeys(notes: readonly HeldPitch[], key: Key): Key[] {
+  const others = rankKeys(notes).filter(
+    other => other.keyRoot !== key.keyRoot || other.scaleId !== key.scaleId,
+  );
+  return byBeatsOutside(notes, others).map(other => other.key);
+}
+
 /** A mode on the same tonic that takes in most of what `key` leaves out. */
 export function suggestMode(notes: readonly HeldPitch[], key: Key): Key | null {
-  const beatsOutside = (candidate: Key) =>
-    sum(
-      notes
-        .filter(note => !isInScale(note.pitch, candidate))
-        .map(note => note.lengthBeats),
-    );
-  const [best] = MODES.map(scaleId => ({ keyRoot: key.keyRoot, scaleId }))
-    .map(mode => ({ mode, outside: beatsOutside(mode) }))
-    .sort((a, b) => a.outside - b.outside);
-  return best.outside < beatsOutside(key) / 2 ? best.mode : null;
+  const modes = MODES.map(scaleId => ({ keyRoot: key.keyRoot, scaleId }));
+  const [best] = byBeatsOutside(notes, modes);
+  const [current] = byBeatsOutside(notes, [key]);
+  return best.outside < current.outside / 2 ? best.key : null;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { rankKeys, suggestMode } from '../../capture/key';
+import { nextBestKeys, suggestMode } from '../../capture/key';
 import { useProGate } from '../../context/useProGate';
 import { useMusicNames } from '../../i18n/useMusicNames';
 import type { Idea } from '../../ideas/idea';
@@ -23,9 +23,7 @@ export default function KeySuggestions({ idea, onChoose }: Props) {
   const { locked } = useProGate('allScales');
 
   const mode = locked ? null : suggestMode(idea.notes, idea);
-  const others = rankKeys(idea.notes).filter(
-    key => key.keyRoot !== idea.keyRoot || key.scaleId !== idea.scaleId,
-  );
+  const others = nextBestKeys(idea.notes, idea);
   const keys = (mode ? [mode, ...others] : others).slice(0, SUGGESTED_KEYS);
 
   return (
