@@ -14,7 +14,6 @@ export const MAX_TAKE_SECONDS = 60;
 const DOUBLE_TAP_MS = 400;
 
 export type RecorderNotice = 'timeLimit' | 'cutShort';
-export type Recorder = ReturnType<typeof createRecorder>;
 
 interface RecorderState {
   status: 'idle' | 'starting' | 'recording' | 'stopping';

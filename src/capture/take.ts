@@ -87,5 +87,3 @@ export function createTake({ a4Hz, countIn }: Needs) {
     },
   };
 }
-
-export type Take = ReturnType<typeof createTake>;

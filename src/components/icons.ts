@@ -8,13 +8,11 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import FoldHorizontal from 'lucide-react-native/icons/fold-horizontal';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Hash from 'lucide-react-native/icons/hash';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -55,7 +53,6 @@ import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import UnfoldHorizontal from 'lucide-react-native/icons/unfold-horizontal';
 import Usb from 'lucide-react-native/icons/usb';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
@@ -65,7 +62,6 @@ export const ICONS = {
   channel: Hash,
   check: Check,
   close: X,
-  collapse: ChevronUp,
   computer: Laptop,
   delete: Trash2,
   down: ArrowDown,
@@ -80,7 +76,6 @@ export const ICONS = {
   library: Library,
   licence: ScrollText,
   lock: Lock,
-  longer: UnfoldHorizontal,
   loop: Repeat,
   menu: ChevronDown,
   merge: Merge,
@@ -109,7 +104,6 @@ export const ICONS = {
   search: Search,
   settings: Settings,
   share: Share,
-  shorter: FoldHorizontal,
   snap: Magnet,
   split: Scissors,
   stop: Square,

@@ -1,7 +1,7 @@
 import type { Billing, Ownership } from '../services/billing';
 import type { Purchase, Spec as AppStore } from './specs/NativeAppStore';
 
-export const PRO_PRODUCT_ID = 'app.zunzun.sketchpad.pro';
+const PRO_PRODUCT_ID = 'app.zunzun.sketchpad.pro';
 
 export function createAppStoreBilling(store: AppStore): Billing {
   // StoreKit cannot be asked what is pending, and may list a new purchase a

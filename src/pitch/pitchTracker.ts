@@ -112,5 +112,3 @@ export function createPitchTracker(options: PitchTrackerOptions) {
     },
   };
 }
-
-export type PitchTracker = ReturnType<typeof createPitchTracker>;

@@ -9,8 +9,6 @@ export const RETRY_MS = 3000;
 /** Digits that change faster than this cannot be read. */
 const READOUT_SECONDS = 0.2;
 
-export type Tuner = ReturnType<typeof createTuner>;
-
 interface TunerState {
   status: 'off' | 'listening' | 'denied' | 'failed';
 }

@@ -25,8 +25,6 @@ export interface InstrumentState extends Key {
   inView: boolean;
 }
 
-export type Instrument = ReturnType<typeof createInstrument>;
-
 interface Needs {
   player: Player;
   midi: MidiSender;

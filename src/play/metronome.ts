@@ -7,8 +7,6 @@ import { clicksIn, createClickTrack } from './clickTrack';
 import { startScheduler, type Part, type Scheduler } from './scheduler';
 import { createTapTempo } from './tapTempo';
 
-export type Metronome = ReturnType<typeof createMetronome>;
-
 interface Needs {
   player: Player;
   settings: Settings;

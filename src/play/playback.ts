@@ -12,8 +12,6 @@ import { startScheduler, type Scheduler, type Span } from './scheduler';
 
 const AUDITION_SECONDS = 0.3;
 
-export type Playback = ReturnType<typeof createPlayback>;
-
 interface PlaybackState {
   /** The idea being played, or null when stopped. */
   ideaId: string | null;

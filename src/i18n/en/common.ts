@@ -11,7 +11,6 @@ export default {
   close: 'Close',
   cancel: 'Cancel',
   save: 'Save',
-  done: 'Done',
   tryAgain: 'Try again',
   needsPro: '{{label}}, needs Pro',
   playIdea: 'Play',

@@ -13,7 +13,6 @@ export default {
   close: 'Cerrar',
   cancel: 'Cancelar',
   save: 'Guardar',
-  done: 'Listo',
   tryAgain: 'Reintentar',
   needsPro: '{{label}}, requiere Pro',
   playIdea: 'Reproducir',
