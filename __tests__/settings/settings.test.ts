@@ -53,3 +53,18 @@ it('reports a failed write and keeps the change in memory', async () => {
   expect(notices).toEqual(['saveFailed']);
   expect(settings.state.getState().countIn).toBe(true);
 });
+
+it('keeps the stored settings when one is changed after a failed read', async () => {
+  const storage = fakeStorage({
+    settings: JSON.stringify({ version: 1, values: { a4Hz: 442 } }),
+  });
+  storage.faults.reads = true;
+  const failed = await loadSettings(storage);
+  storage.faults.reads = false;
+
+  failed.settings.change({ countIn: true });
+  await settle();
+
+  const { settings } = await loadSettings(storage);
+  expect(settings.state.getState()).toMatchObject({ a4Hz: 442, countIn: true });
+});

@@ -38,21 +38,34 @@ interface Needs {
 export function createSettings({ storage, notify }: Needs) {
   const state = createStore<SettingsValues>(() => valuesSchema.parse({}));
   const stored = storedRow(storage, 'settings', rowSchema);
+  const changedSinceLaunch: Partial<SettingsValues> = {};
+  let readFailed = false;
+
+  async function read() {
+    const reading = await stored.read();
+    readFailed = reading.status === 'unreadable';
+    if (reading.status === 'read')
+      state.setState({ ...reading.row.values, ...changedSinceLaunch });
+  }
+
+  async function save() {
+    // The defaults must not replace settings that only failed to load.
+    if (readFailed) await read();
+    await stored.write({ version: 1, values: state.getState() });
+  }
 
   return {
     state,
 
     async load(): Promise<void> {
-      const reading = await stored.read();
-      if (reading.status === 'read') state.setState(reading.row.values);
-      if (reading.status === 'unreadable') notify('loadFailed');
+      await read();
+      if (readFailed) notify('loadFailed');
     },
 
     change(changes: Partial<SettingsValues>): void {
+      Object.assign(changedSinceLaunch, changes);
       state.setState(changes);
-      stored
-        .write({ version: 1, values: state.getState() })
-        .catch(() => notify('saveFailed'));
+      save().catch(() => notify('saveFailed'));
     },
   };
 }
