@@ -1,28 +1,17 @@
-import { mkdtempSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { test } from 'node:test';
 import assert from 'node:assert/strict';
-import { WaveFile } from 'wavefile';
-import { evenNotes, hum, SAMPLE_RATE } from '../test/hums';
+import { it } from 'node:test';
+import { evenNotes, hum } from '../test/hums';
 import { openPhone } from './phone';
+import { temporaryWav } from './wavFile';
 
-function writeWav(samples: Float32Array) {
-  const wav = new WaveFile();
-  wav.fromScratch(1, SAMPLE_RATE, '32f', samples);
-  wav.toBitDepth('16');
-  const path = join(mkdtempSync(join(tmpdir(), 'zunzun-')), 'hum.wav');
-  writeFileSync(path, wav.toBuffer());
-  return path;
-}
+// It ends in a rest, because Chromium keeps repeating a file's last moment.
+const D_MAJOR_TUNE = evenNotes([null, null, 62, 66, 69, 66, 62, null], 0.6);
 
-test('a hum into the browser’s microphone arrives in the grid in its key', async t => {
+it('brings a hum from the browser’s microphone to the grid in its key', async test => {
   const phone = await openPhone({
-    wavPath: writeWav(
-      hum(evenNotes([null, null, 62, 66, 69, 66, 62, null], 0.6)),
-    ),
+    wavPath: temporaryWav(test, hum(D_MAJOR_TUNE)),
   });
-  t.after(phone.close);
+  test.after(phone.close);
 
   await phone.tap('Record');
   await phone.page.getByText(/^0:0[5-9]$/).waitFor();

@@ -60,7 +60,7 @@ describe('humming a melody and editing it by touch', () => {
   before(async () => {
     phone = await openPhone();
     await phone.tap('Record');
-    await phone.page.getByText('0:06').waitFor();
+    await phone.page.getByText(/^0:0[6-9]$/).waitFor();
     await phone.tap('Finish recording');
     await roll().waitFor();
     await settle();

@@ -1,26 +1,14 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { it } from 'node:test';
-import { WaveFile } from 'wavefile';
-import { SAMPLE_RATE } from '../test/hums';
 import { tone } from '../test/tones';
 import { openPhone } from './phone';
+import { temporaryWav } from './wavFile';
 
 /** Two minutes of 440 Hz, enough for the slowest machine. */
-function writeConcertA(folder: string): string {
-  const wav = new WaveFile();
-  wav.fromScratch(1, SAMPLE_RATE, '32f', tone(69, 120, { harmonics: [1] }));
-  const file = path.join(folder, 'a4.wav');
-  writeFileSync(file, wav.toBuffer());
-  return file;
-}
+const CONCERT_A = tone(69, 120, { harmonics: [1] });
 
 it('tunes to a reference and in a language that survive a reload', async test => {
-  const folder = mkdtempSync(path.join(tmpdir(), 'zunzun-'));
-  test.after(() => rmSync(folder, { recursive: true }));
   const { page, tap, close } = await openPhone({
-    wavPath: writeConcertA(folder),
+    wavPath: temporaryWav(test, CONCERT_A),
   });
   test.after(close);
 

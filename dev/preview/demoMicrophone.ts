@@ -7,7 +7,7 @@ const CHUNK_MS = 40;
 /** Two bars in A minor after a breath, as pitches and beats. */
 // prettier-ignore
 const TUNE: [number | null, number][] = [
-  [null, 0.5], [57, 1], [60, 0.5], [62, 0.5], [64, 1.5], [62, 0.5], [60, 1], [59, 1], [57, 2], [null, 3.5],
+  [null, 0.5], [57, 1], [60, 0.5], [62, 0.5], [64, 1.5], [62, 0.5], [60, 1], [59, 1], [57, 2], [null, 7.5],
 ];
 
 /** Hums a generated tune over and over, in real time. */
