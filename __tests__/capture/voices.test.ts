@@ -19,6 +19,12 @@ it.each([
     [60, 60, 60],
     { dipDb: 10, dipSeconds: 0.25 },
   ],
+  [
+    'repeats joined by 30 ms notches',
+    [60, 60, 60],
+    { dipDb: 10, dipSeconds: 0.03 },
+  ],
+  ['repeats that swell and fade', [60, 60, 60], { dipDb: 10, dipSeconds: 0.5 }],
   ['legato semitones', [60, 61, 62, 61, 60], { dipDb: 0, glideSeconds: 0.08 }],
   [
     'legato semitones with vibrato',
@@ -34,6 +40,11 @@ it.each([
     { harmonics: [0.25, 0.2, 1] },
   ],
   ['a true octave leap', [48, 60, 48], { ...LOUD_SECOND, dipDb: 0 }],
+  [
+    'a low voice with a faint fundamental',
+    [40, 42, 43],
+    { harmonics: [0.18, 1] },
+  ],
   ['a low voice from E2', [40, 42, 43, 45], {}],
   [
     'whistling to C7',
@@ -82,6 +93,29 @@ it('hears every note of a quick run', () => {
   const run = [...SCALE, 65, 64, 62, 60];
 
   expect(pitchesIn(hum(evenNotes(run, 0.125), { dipDb: 0 }))).toEqual(run);
+});
+
+it('keeps an 80 ms note at the end of a syllable', () => {
+  const samples = hum(
+    [
+      { pitch: null, seconds: 0.4 },
+      { pitch: 60, seconds: 0.15 },
+      { pitch: 67, seconds: 0.08 },
+      { pitch: null, seconds: 0.5 },
+    ],
+    { dipDb: 0, noiseRms: 0.003 },
+  );
+
+  expect(pitchesIn(samples)).toEqual([60, 67]);
+});
+
+it('starts a legato note before the glide is halfway', () => {
+  const samples = hum(evenNotes([60, 62], 0.6), {
+    dipDb: 0,
+    glideSeconds: 0.06,
+  });
+
+  expect(takeOf(samples).sung[1].onsetSeconds).toBeLessThan(0.63);
 });
 
 it('drops a blip shorter than 80 ms', () => {

@@ -3,6 +3,8 @@ import { fitSteps } from './steps';
 
 /** 80 ms. A shorter step is the voice on its way to a note. */
 const NOTE_READINGS = 7;
+/** The same 80 ms at either end of a syllable, whose edge is too blurred to read. */
+export const EDGE_NOTE_READINGS = 6;
 /** More than a swing of wide vibrato costs, and less than a quick semitone. */
 const STEP_PRICE = 4;
 /** A syllable under 0.6 s is seldom more than one note, so a step costs more there. */
@@ -77,6 +79,11 @@ function joinVibrato(steps: Step[], pitches: number[]): Step[] {
   );
 }
 
+function isHeld(step: Step, pitches: number[]): boolean {
+  const isAtEdge = step.start === 0 || step.end === pitches.length;
+  return lengthOf(step) >= (isAtEdge ? EDGE_NOTE_READINGS : NOTE_READINGS);
+}
+
 function isSlide(step: Step, note: Step, longest: number): boolean {
   return lengthOf(step) < Math.min(longest, SLIDE_SHARE * lengthOf(note));
 }
@@ -106,8 +113,8 @@ export function settledSteps(pitches: number[]): Step[] {
   const fitted = fitSteps(pitches, price).map((start, index, starts) =>
     stepOver(pitches, start, starts[index + 1]),
   );
-  const held = joinDrifts(joinVibrato(fitted, pitches), pitches).filter(
-    step => lengthOf(step) >= NOTE_READINGS,
+  const held = joinDrifts(joinVibrato(fitted, pitches), pitches).filter(step =>
+    isHeld(step, pitches),
   );
   return held.length > 0
     ? withoutSlides(joinDrifts(held, pitches), pitches)

@@ -1,11 +1,11 @@
 import { HOP_SECONDS } from '../pitch/pitchTracker';
-import { settledSteps } from './settledSteps';
+import { EDGE_NOTE_READINGS, settledSteps } from './settledSteps';
 import type { VoicedReading } from './voice';
 
-/** A lone note of 80 ms may give only this many readings, as its edges are too blurred to read. */
-const SYLLABLE_READINGS = 6;
 /** Listeners hear the next note start before the voice is halfway there. */
 const GLIDE_SHARE = 0.3;
+/** Even a glide too quick to lie between two steps starts this much before the second. */
+const GLIDE_LEAD_SECONDS = HOP_SECONDS / 2;
 
 /** A note before quantising, timed from the take's first sample. */
 export interface SungNote {
@@ -19,12 +19,13 @@ export interface SungNote {
 
 /** The notes of one syllable. They share out its scoops and glides. */
 export function notesOfSyllable(syllable: VoicedReading[]): SungNote[] {
-  if (syllable.length < SYLLABLE_READINGS) return [];
+  if (syllable.length < EDGE_NOTE_READINGS) return [];
   const steps = settledSteps(syllable.map(reading => reading.midi));
   const onsets = steps.map((step, index) => {
     if (index === 0) return syllable[0].seconds;
     const { end } = steps[index - 1];
-    return syllable[Math.round(end + GLIDE_SHARE * (step.start - end))].seconds;
+    const change = Math.round(end + GLIDE_SHARE * (step.start - end));
+    return syllable[change].seconds - GLIDE_LEAD_SECONDS;
   });
   const ending = syllable[syllable.length - 1].seconds + HOP_SECONDS;
 

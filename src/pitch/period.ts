@@ -14,7 +14,6 @@ const GLANCE_PAIRS = 24;
 const PROMISING_SHARE = 0.6;
 /** A longer period must fit this much better to win, as its multiples all fit. */
 const CLEARLY_BETTER_RATIO = 0.5;
-const CLEARLY_BETTER_MARGIN = 0.02;
 /** An overtone loud enough to pass for the pitch is among the first few. */
 const HIGHEST_OVERTONE = 8;
 /** A dip shallower than this may be chance, so it does not shorten the search. */
@@ -83,9 +82,15 @@ function bottomNear(frame: Float32Array, start: number, stride: number) {
   return { lag: lag + shift, depth };
 }
 
+interface Search {
+  minHz: number;
+  maxHz: number;
+  /** A longer period must also be this much less aperiodic to win. */
+  octaveMargin: number;
+}
+
 export function createPeriodFinder(
-  minHz: number,
-  maxHz: number,
+  { minHz, maxHz, octaveMargin }: Search,
   sampleRate: number,
 ) {
   const step = searchStep(sampleRate);
@@ -111,8 +116,7 @@ export function createPeriodFinder(
         const dip = bottomNear(frame, lag, closeStride);
         if (dip && dip.depth / unrelated < toBeat) {
           best = { lag: dip.lag, aperiodicity: dip.depth / unrelated };
-          toBeat =
-            best.aperiodicity * CLEARLY_BETTER_RATIO - CLEARLY_BETTER_MARGIN;
+          toBeat = best.aperiodicity * CLEARLY_BETTER_RATIO - octaveMargin;
           if (best.aperiodicity < CHANCE_APERIODICITY) {
             lastLag = Math.min(maxLag, HIGHEST_OVERTONE * best.lag);
           }

@@ -29,6 +29,8 @@ const VOICE = {
   minConfidence: 0.8,
   /** Overtones above this blur the period more than they mark it. */
   overtonesHz: 1200,
+  /** Small enough to find a low voice's fundamental 16 dB under its octave. */
+  octaveMargin: 0.01,
   silenceRms: SILENCE_RMS,
 };
 
@@ -39,11 +41,11 @@ function trackAtRate(
   sampleRate: number,
   startSeconds: number,
 ) {
-  const { a4Hz, minHz, maxHz, minConfidence } = options;
+  const { a4Hz, minHz, minConfidence } = options;
   const size = Math.round(options.windowSeconds * sampleRate);
   const hop = Math.round(options.hopSeconds * sampleRate);
   const bandPass = createBandPass(minHz, options.overtonesHz, sampleRate);
-  const findPeriod = createPeriodFinder(minHz, maxHz, sampleRate);
+  const findPeriod = createPeriodFinder(options, sampleRate);
   const raw = new Float32Array(size);
   const filtered = new Float32Array(size);
   // Loudness comes from the middle half, so a short dip between notes shows.

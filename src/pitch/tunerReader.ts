@@ -10,6 +10,8 @@ const KEEP_NAME_SEMITONES = 0.55;
 
 const INSTRUMENTS = {
   a4Hz: CONCERT_A4_HZ,
+  /** Wider than a voice's, with which a real instrument can slip to a wrong note. */
+  octaveMargin: 0.02,
   /** Three periods of a five-string bass's B0. */
   windowSeconds: 0.1,
   hopSeconds: 0.025,
