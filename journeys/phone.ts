@@ -9,6 +9,8 @@ export interface Finger {
   id?: number;
 }
 
+const FIRST_VISIT_MS = 180_000;
+
 const OFFLINE_FLAGS = [
   '--disable-background-networking',
   '--disable-component-update',
@@ -89,15 +91,21 @@ export async function openPhone({
     },
   };
 
-  try {
-    // The first visit waits for Vite to prepare the libraries.
-    await page.goto(server.resolvedUrls.local[0] + (iphone ? '?iphone' : ''), {
-      timeout: 180_000,
-    });
+  // The first visit waits for Vite to prepare the libraries.
+  async function visit() {
+    const url = server.resolvedUrls.local[0] + (iphone ? '?iphone' : '');
+    errors.length = 0;
+    await page.goto(url, { timeout: FIRST_VISIT_MS });
     await Promise.race([
-      page.getByRole('tablist').waitFor({ timeout: 180_000 }),
+      page.getByRole('tablist').waitFor({ timeout: FIRST_VISIT_MS }),
       page.waitForEvent('pageerror', { timeout: 0 }),
     ]);
+  }
+
+  try {
+    await visit();
+    // Vite can drop that visit's requests while it prepares them.
+    if (errors[0]?.includes('Failed to fetch dynamically')) await visit();
     assert.deepEqual(errors, []);
     if (!wavPath)
       await phone.inPanel(panel => panel.getByLabel('demo hum').check());
