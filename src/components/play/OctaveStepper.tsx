@@ -5,6 +5,7 @@ import { MAX_OCTAVE_SHIFT } from '../../play/instrument';
 import { makeStyles } from '../../theme/makeStyles';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import IconButton from '../IconButton';
+import { signed } from '../signed';
 import Text from '../Text';
 import { useInstrument } from './useInstrument';
 import { usePressWhilePlaying } from './usePressWhilePlaying';
@@ -25,7 +26,7 @@ export default function OctaveStepper() {
         aria-live="polite"
         style={styles.value}
       >
-        {t('play.octave', { shift: withSign(octaveShift) })}
+        {t('play.octave', { shift: signed(octaveShift) })}
       </Text>
       <OctaveButton step={1} />
     </View>
@@ -49,11 +50,6 @@ function OctaveButton({ step }: { step: -1 | 1 }) {
       />
     </GestureDetector>
   );
-}
-
-function withSign(shift: number): string {
-  if (shift === 0) return '0';
-  return (shift > 0 ? '+' : '−') + Math.abs(shift);
 }
 
 const useStyles = makeStyles(palette => ({

@@ -10,7 +10,7 @@ import { range } from '../../music/numbers';
 import { IN_TUNE_CENTS } from '../../pitch/tunerReader';
 import type { Palette } from '../../theme/palette';
 import { DIAL_CENTS, pointAt } from './dialGeometry';
-import { signed } from './signed';
+import { signed } from '../signed';
 
 const TICKS = range(-DIAL_CENTS, DIAL_CENTS).filter(cents => cents % 5 === 0);
 const LABELLED = TICKS.filter(cents => cents % 25 === 0);

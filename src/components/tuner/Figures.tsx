@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useSketchbook } from '../../context/SketchbookContext';
 import Text from '../Text';
-import { signed } from './signed';
+import { signed } from '../signed';
 
 const HZ_FORMAT: Intl.NumberFormatOptions = {
   minimumFractionDigits: 1,
