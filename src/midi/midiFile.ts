@@ -3,6 +3,7 @@ import { tidyText, withoutAccents } from '../ideas/title';
 import { barLineAfter, METRES, type TimeSig } from '../music/beats';
 import type { ScaleId } from '../music/scales';
 import { keySignature } from '../music/spelling';
+import { NOTE_OFF, NOTE_ON, RELEASE_VELOCITY, statusByte } from './messages';
 import {
   asciiBytes,
   bigEndian,
@@ -10,10 +11,6 @@ import {
   TICKS_PER_BEAT,
   type TrackWriter,
 } from './trackWriter';
-
-const NOTE_OFF = 0x80;
-const NOTE_ON = 0x90;
-const RELEASE_VELOCITY = 64;
 
 const TRACK_NAME = 0x03;
 const END_OF_TRACK = 0x2f;
@@ -123,7 +120,7 @@ export function midiFileBytes(idea: Idea, channel: number): Uint8Array {
 
   addMetadata(track, idea);
   edges.forEach(({ tick, status, pitch, velocity }) => {
-    track.addNote(tick, status + channel - 1, pitch, velocity);
+    track.addNote(tick, statusByte(status, channel), pitch, velocity);
   });
   track.addMeta(endTick, END_OF_TRACK, []);
   return track.fileBytes();

@@ -1,13 +1,14 @@
+import {
+  CONTROL_CHANGE,
+  NOTE_OFF,
+  NOTE_ON,
+  RELEASE_VELOCITY,
+  statusByte,
+} from '../midi/messages';
 import type { PhonePlatform } from '../services/device';
 import type { MidiOut, UsbReason, UsbState } from '../services/midiOut';
 import type { Spec as UsbMidi } from './specs/NativeUsbMidi';
 import { createUsbConnection } from './usbConnection';
-
-const NOTE_OFF = 0x80;
-const NOTE_ON = 0x90;
-const CONTROL_CHANGE = 0xb0;
-/** What MIDI asks of a keyboard that does not sense how fast a key rises. */
-const RELEASE_VELOCITY = 64;
 
 const STATE_FOR: Record<UsbReason, UsbState> = {
   portOpen: 'connected',
@@ -22,8 +23,6 @@ const STATE_FOR: Record<UsbReason, UsbState> = {
   sendFailed: 'error',
 };
 
-const status = (kind: number, channel: number) => kind | (channel - 1);
-
 export function createPhoneMidiOut(
   native: UsbMidi,
   platform: PhonePlatform,
@@ -37,13 +36,18 @@ export function createPhoneMidiOut(
     state: () => STATE_FOR[reason.getState()],
     onState: listener => reason.subscribe(now => listener(STATE_FOR[now])),
     noteOn(channel, pitch, velocity, delayMs = 0) {
-      native.send(status(NOTE_ON, channel), pitch, velocity, delayMs);
+      native.send(statusByte(NOTE_ON, channel), pitch, velocity, delayMs);
     },
     noteOff(channel, pitch, delayMs = 0) {
-      native.send(status(NOTE_OFF, channel), pitch, RELEASE_VELOCITY, delayMs);
+      native.send(
+        statusByte(NOTE_OFF, channel),
+        pitch,
+        RELEASE_VELOCITY,
+        delayMs,
+      );
     },
     controlChange(channel, controller, value) {
-      native.send(status(CONTROL_CHANGE, channel), controller, value, 0);
+      native.send(statusByte(CONTROL_CHANGE, channel), controller, value, 0);
     },
     dropScheduled() {
       native.dropScheduled();
