@@ -13,8 +13,8 @@ export function withoutAccents(text: string): string {
 }
 
 /** Counted in code points, so 🎸 is one character. */
-function titleLength(typed: string): number {
-  return [...tidyText(typed)].length;
+function titleLength(title: string): number {
+  return [...title].length;
 }
 
 export function checkTitle(
